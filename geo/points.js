@@ -1,0 +1,21 @@
+/** @typedef {{ x: number, y: number }} Point Image pixels from the top-left corner, y downward. */
+
+/**
+ * @param {Point} pointA
+ * @param {Point} pointB
+ */
+export function getDistancePx(pointA, pointB) {
+  return Math.hypot(pointA.x - pointB.x, pointA.y - pointB.y);
+}
+
+/**
+ * Returns twice the signed area of the triangle: positive where `start`, `end` and `point` are in
+ * clockwise order on the image, and zero where they are collinear.
+ *
+ * @param {Point} start
+ * @param {Point} end
+ * @param {Point} point
+ */
+export function getCrossProduct(start, end, point) {
+  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+}
