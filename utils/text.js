@@ -1,0 +1,37 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+// Hermes has no Intl.Segmenter.
+export { countGraphemes } from 'unicode-segmenter/grapheme';
+
+const PUNCTUATION_OR_FORMAT_CHARACTER = /^[\p{P}\p{Cf}]$/u;
+const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+
+function splitWords(text) {
+  return text.trim().split(/\s+/);
+}
+
+function findInitial(word) {
+  return [...splitGraphemes(word.toUpperCase())].find(
+    (grapheme) => !PUNCTUATION_OR_FORMAT_CHARACTER.test(grapheme),
+  );
+}
+
+/** Returns the first grapheme of the first and of the last word of `name`, in upper case. */
+export function getInitials(name, maxCount = 2) {
+  const initials = splitWords(name).map(findInitial).filter(Boolean);
+  if (initials.length === 0) {
+    return [...splitGraphemes(name.trim())][0] ?? '';
+  }
+  const [firstInitial, ...otherInitials] = initials;
+  return [firstInitial, ...otherInitials.slice(-1)].slice(0, maxCount).join('');
+}
+
+export function getFirstName(name) {
+  return splitWords(name)[0];
+}
+
+/** Removes case, accents and repeated whitespace, so that "zurich" matches "Zürich". */
+export function normalizeSearchText(text) {
+  const foldedText = text.normalize('NFKD').replace(COMBINING_DIACRITICS, '').toLowerCase();
+  return splitWords(foldedText).join(' ');
+}
