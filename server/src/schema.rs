@@ -1,0 +1,113 @@
+//! The tables that `migrations/` creates, in the format of `diesel print-schema`.
+
+diesel::table! {
+    auth_sessions (id) {
+        id -> Text,
+        user_id -> Text,
+        expires_at -> BigInt,
+    }
+}
+
+diesel::table! {
+    group_maps (group_id) {
+        group_id -> Text,
+        map_id -> Text,
+        set_by -> Nullable<Text>,
+        set_at -> BigInt,
+    }
+}
+
+diesel::table! {
+    groups (id) {
+        id -> Text,
+        name -> Text,
+        creator_id -> Text,
+        invite_code -> Text,
+        revision -> BigInt,
+        created_at -> BigInt,
+    }
+}
+
+diesel::table! {
+    meeting_points (group_id) {
+        group_id -> Text,
+        map_id -> Text,
+        map_version -> Integer,
+        floor_id -> Text,
+        area_id -> Nullable<Text>,
+        x -> Nullable<Double>,
+        y -> Nullable<Double>,
+        label -> Nullable<Text>,
+        set_by -> Nullable<Text>,
+        set_at -> BigInt,
+    }
+}
+
+diesel::table! {
+    memberships (group_id, user_id) {
+        group_id -> Text,
+        user_id -> Text,
+        color -> Text,
+        arrivals_on -> Bool,
+        joined_at -> BigInt,
+    }
+}
+
+diesel::table! {
+    settings (name) {
+        name -> Text,
+        value -> Text,
+    }
+}
+
+diesel::table! {
+    share_sessions (group_id, user_id) {
+        group_id -> Text,
+        user_id -> Text,
+        id -> Text,
+        auth_session_id -> Text,
+        state -> Text,
+        started_at -> BigInt,
+        ends_at -> Nullable<BigInt>,
+    }
+}
+
+diesel::table! {
+    sign_in_codes (phone_key) {
+        phone_key -> Text,
+        code_hash -> Text,
+        attempt_count -> Integer,
+        expires_at -> BigInt,
+    }
+}
+
+diesel::table! {
+    users (id) {
+        id -> Text,
+        phone_hash -> Text,
+        display_name -> Nullable<Text>,
+        push_token -> Nullable<Text>,
+        created_at -> BigInt,
+    }
+}
+
+diesel::joinable!(auth_sessions -> users (user_id));
+diesel::joinable!(group_maps -> groups (group_id));
+diesel::joinable!(group_maps -> users (set_by));
+diesel::joinable!(groups -> users (creator_id));
+diesel::joinable!(meeting_points -> groups (group_id));
+diesel::joinable!(meeting_points -> users (set_by));
+diesel::joinable!(memberships -> groups (group_id));
+diesel::joinable!(memberships -> users (user_id));
+
+diesel::allow_tables_to_appear_in_same_query!(
+    auth_sessions,
+    group_maps,
+    groups,
+    meeting_points,
+    memberships,
+    settings,
+    share_sessions,
+    sign_in_codes,
+    users,
+);
