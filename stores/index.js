@@ -14,6 +14,7 @@ import { createStore } from 'zustand/vanilla';
  *
  * @typedef {object} Share
  * @property {string | null} sessionId null until the server has confirmed the share.
+ * @property {number | null} sessionStartedAtMs
  * @property {string} optionId The duration option that the user chose.
  * @property {number} startedAtMs
  * @property {number | null} endsAtMs null means until stopped.
@@ -43,7 +44,7 @@ const INITIAL_STATES = {
     permissions: null,
     ownFix: null,
     problem: null,
-    trackingMode: 'off',
+    isTaskRunning: false,
     watcherCount: 0,
   },
   mapPickup: { attemptedVersionsByMapId: {}, isDeclinedByMapId: {} },

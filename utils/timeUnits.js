@@ -2,3 +2,8 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** Whether `intervalMs` has passed since `sinceMs`. A clock that was set back does not stall it. */
+export function hasElapsed(intervalMs, sinceMs, nowMs) {
+  return Math.abs(nowMs - sinceMs) >= intervalMs;
+}

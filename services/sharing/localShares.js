@@ -1,0 +1,145 @@
+import { removeEntry, setEntry } from '../../stores/entries.js';
+import { selectMember } from '../../stores/selectors.js';
+import { createEndNotifier } from './endNotifier.js';
+import { getShareStatus, isShareExpired } from './sharingRules.js';
+
+/** Whether the server's `session` shows that `share` was ended, or replaced by another device. */
+function isEndedByServer(share, session) {
+  if (!session || share.sessionId === null) {
+    return false;
+  }
+  return session.id === share.sessionId
+    ? session.state !== 'active'
+    : Date.parse(session.startedAt) > share.sessionStartedAtMs;
+}
+
+/**
+ * Owns this device's shares. Every change takes effect in the store synchronously; a returned
+ * promise only waits for the end notice.
+ */
+export function createLocalShares(dependencies) {
+  const { stores, clock } = dependencies;
+  const endNotifier = createEndNotifier(dependencies);
+
+  const getShare = (groupId) => stores.sharing.getState().sharesByGroupId[groupId];
+  const listShares = () => Object.entries(stores.sharing.getState().sharesByGroupId);
+  const removeShare = (groupId) => removeEntry(stores.sharing, 'sharesByGroupId', groupId);
+
+  /** Lists the shares that may send now: confirmed by the server, and not past their end. */
+  function listActiveShares() {
+    return listShares().filter(
+      ([, share]) => share.sessionId !== null && !isShareExpired(share, clock.getTimeMs()),
+    );
+  }
+
+  function getStatus(share) {
+    return getShareStatus(share, {
+      location: stores.location.getState(),
+      connection: stores.connection.getState(),
+      nowMs: clock.getTimeMs(),
+    });
+  }
+
+  function storeShare(groupId, share) {
+    setEntry(stores.sharing, 'sharesByGroupId', groupId, { ...share, status: getStatus(share) });
+  }
+
+  function updateStatuses() {
+    for (const [groupId, share] of listShares()) {
+      if (share.status !== getStatus(share)) {
+        storeShare(groupId, share);
+      }
+    }
+  }
+
+  /** Starts a share, or changes the end of a running one, pending the server's confirmation. */
+  function startShare(groupId, { optionId, endsAtMs, hasEndNotification }) {
+    storeShare(groupId, {
+      sessionId: null,
+      sessionStartedAtMs: null,
+      optionId,
+      startedAtMs: getShare(groupId)?.startedAtMs ?? clock.getTimeMs(),
+      endsAtMs,
+      hasEndNotification,
+    });
+    return endNotifier.scheduleEndNotice(groupId, getShare(groupId));
+  }
+
+  function confirmShare(groupId, session) {
+    const share = getShare(groupId);
+    storeShare(groupId, {
+      ...share,
+      sessionId: session.id,
+      sessionStartedAtMs: Date.parse(session.startedAt),
+      // The response may have corrected a clock that was ahead.
+      startedAtMs: Math.min(share.startedAtMs, clock.getTimeMs()),
+    });
+  }
+
+  function queueStop(groupId, sessionId) {
+    const stop = { sessionId, stoppedAtMs: clock.getTimeMs() };
+    setEntry(stores.sharing, 'pendingStopsByGroupId', groupId, stop);
+  }
+
+  /** Ends a share at the user's request, including one that runs on their other device. */
+  function stopShare(groupId) {
+    queueStop(groupId, getShare(groupId)?.sessionId ?? null);
+    removeShare(groupId);
+    return endNotifier.cancelEndNotice(groupId);
+  }
+
+  /** Ends a share that the user did not stop, and tells them. */
+  function endShare(groupId) {
+    const share = getShare(groupId);
+    // The server may still hold the longer session that this share was meant to replace.
+    if (share.sessionId === null) {
+      queueStop(groupId, null);
+    }
+    removeShare(groupId);
+    return endNotifier.announceEnd(groupId, share);
+  }
+
+  function endExpiredShares() {
+    const expiredShares = listShares().filter(([, share]) =>
+      isShareExpired(share, clock.getTimeMs()),
+    );
+    return Promise.all(expiredShares.map(([groupId]) => endShare(groupId)));
+  }
+
+  function handleGroupsChange({ groupsById }, previousState) {
+    const userId = stores.session.getState().user?.id;
+    for (const [groupId, share] of listShares()) {
+      const group = groupsById[groupId];
+      if (!group) {
+        removeShare(groupId);
+        endNotifier.cancelEndNotice(groupId);
+      } else if (isEndedByServer(share, selectMember(group, userId)?.shareSession)) {
+        endShare(groupId);
+      } else if (group.name !== previousState.groupsById[groupId]?.name) {
+        endNotifier.scheduleEndNotice(groupId, share);
+      }
+    }
+  }
+
+  function createSubscriptions() {
+    return [
+      stores.groups.subscribe(handleGroupsChange),
+      stores.connection.subscribe(updateStatuses),
+      stores.location.subscribe(updateStatuses),
+    ];
+  }
+
+  return {
+    createSubscriptions,
+    getShare,
+    listShares,
+    listActiveShares,
+    startShare,
+    confirmShare,
+    stopShare,
+    queueStop,
+    endShare,
+    endExpiredShares,
+    updateStatuses,
+  };
+}

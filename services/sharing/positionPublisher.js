@@ -1,0 +1,99 @@
+import { logFailure } from '../../utils/asyncTasks.js';
+import { getMapContext } from './mapContext.js';
+import { isAnswerDue, isFixAccepted, isMessageDue } from './sharingRules.js';
+
+const SHARE_ENDING_CODES = ['share_session_inactive', 'not_found', 'forbidden'];
+
+/** Sends the latest fix to each group at the sending rate. Nothing is ever queued. */
+export function createPositionPublisher({ stores, clock, api, relay, shares }) {
+  const historiesByGroupId = new Map();
+  let latestFix = null;
+
+  function getHistory(groupId, sessionId) {
+    if (historiesByGroupId.get(groupId)?.sessionId !== sessionId) {
+      historiesByGroupId.set(groupId, {
+        sessionId,
+        sentMessage: null,
+        attemptedAtMs: -Infinity,
+        isRequested: false,
+        answeredAtMs: -Infinity,
+      });
+    }
+    return historiesByGroupId.get(groupId);
+  }
+
+  function createMessage(groupId, sessionId) {
+    const { lat, lon, accuracyM, timestampMs } = latestFix;
+    const { venueMap, floorLevel } = getMapContext(stores, groupId, latestFix);
+    const mapId = venueMap?.id ?? null;
+    const ts = new Date(timestampMs).toISOString();
+    return { groupId, sessionId, lat, lon, accuracyM, floorLevel, mapId, ts };
+  }
+
+  function chooseTransport() {
+    if (stores.connection.getState().isRelayConnected) {
+      return (message) => relay.sendEvent('publish', message);
+    }
+    return stores.lifecycle.getState().isForeground ? null : api.publishPosition;
+  }
+
+  async function publishIfDue(groupId, { sessionId }, sendMessage) {
+    const nowMs = clock.getTimeMs();
+    const history = getHistory(groupId, sessionId);
+    const message = createMessage(groupId, sessionId);
+    if (isAnswerDue(history, nowMs)) {
+      history.answeredAtMs = nowMs;
+    } else if (!isMessageDue(message, history, nowMs)) {
+      return;
+    }
+
+    Object.assign(history, { sentMessage: message, attemptedAtMs: nowMs, isRequested: false });
+    try {
+      await sendMessage(message);
+    } catch (error) {
+      history.sentMessage = null;
+      if (!SHARE_ENDING_CODES.includes(error.code)) {
+        throw error;
+      }
+      if (shares.getShare(groupId)?.sessionId === sessionId) {
+        await shares.endShare(groupId);
+      }
+    }
+  }
+
+  async function publishDuePositions() {
+    const sendMessage = chooseTransport();
+    if (!latestFix || !sendMessage || stores.location.getState().problem) {
+      return;
+    }
+    await Promise.all(
+      shares
+        .listActiveShares()
+        .filter(([, share]) => isFixAccepted(latestFix, share))
+        .map(([groupId, share]) =>
+          logFailure('Publishing a position', publishIfDue(groupId, share, sendMessage)),
+        ),
+    );
+  }
+
+  /** @param {import('../../stores/index.js').Fix[]} fixes Oldest first. */
+  function recordFixes(fixes) {
+    const isUsable = (fix) => shares.listShares().some(([, share]) => isFixAccepted(fix, share));
+    latestFix = fixes.filter(isUsable).at(-1) ?? latestFix;
+  }
+
+  // A request that follows another too closely stays marked, and is answered by a later check.
+  function handlePositionRequest({ groupId }) {
+    const share = shares.getShare(groupId);
+    if (share) {
+      getHistory(groupId, share.sessionId).isRequested = true;
+      publishDuePositions();
+    }
+  }
+
+  function createSubscriptions() {
+    return [relay.subscribeEvent('position:request', handlePositionRequest)];
+  }
+
+  return { createSubscriptions, recordFixes, publishDuePositions };
+}
