@@ -13,6 +13,8 @@ use lettre::message::Mailbox;
 use tracing::level_filters::LevelFilter;
 use url::Url;
 
+use crate::invite_page::AppLinkConfig;
+
 const VARIABLE_PREFIX: &str = "HEREABOUTS_";
 const MIN_SECRET_BYTES: usize = 32;
 
@@ -36,6 +38,7 @@ pub struct Config {
     pub max_code_requests_per_ip_per_hour: usize,
     pub max_sms_per_day: usize,
     pub trusted_proxies: Vec<IpNet>,
+    pub app_links: AppLinkConfig,
     pub log_level: LevelFilter,
 }
 
@@ -71,6 +74,7 @@ impl Config {
             trusted_proxies: environment
                 .parse_optional("TRUSTED_PROXIES", parse_networks)?
                 .unwrap_or_default(),
+            app_links: AppLinkConfig::from_environment(environment)?,
             log_level: environment
                 .parse_optional("LOG_LEVEL", str::parse)?
                 .unwrap_or(LevelFilter::INFO),

@@ -2,12 +2,14 @@
 //! relay that forwards positions without storing them.
 
 pub mod application;
+pub mod catalog;
 pub mod clock;
 pub mod config;
 pub mod db;
 pub mod error;
 pub mod http;
 pub mod ids;
+pub mod invite_page;
 pub mod logging;
 pub mod schema;
 pub mod state;

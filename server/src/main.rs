@@ -3,10 +3,12 @@ use std::sync::Arc;
 
 use clap::{Parser, Subcommand};
 use hereabouts_server::application::{Application, build_runtime};
+use hereabouts_server::catalog::cli::{self, CatalogCommand};
 use hereabouts_server::clock::SystemClock;
-use hereabouts_server::config::{Config, Environment};
+use hereabouts_server::config::{Config, Environment, read_data_directory};
 use hereabouts_server::{http, logging};
 use tokio::signal::unix::{SignalKind, signal};
+use tracing::level_filters::LevelFilter;
 
 /// The Hereabouts server. It is configured with HEREABOUTS_* environment variables.
 #[derive(Parser)]
@@ -20,6 +22,9 @@ struct Arguments {
 enum Command {
     /// Run the migrations, then the HTTP API and the relay
     Serve,
+    /// Manage the map catalog
+    #[command(subcommand)]
+    Catalog(CatalogCommand),
     /// Print the OpenAPI document
     Openapi,
 }
@@ -27,6 +32,7 @@ enum Command {
 fn main() -> ExitCode {
     let result = match Arguments::parse().command {
         Command::Serve => run_server(),
+        Command::Catalog(command) => run_catalog_command(command),
         Command::Openapi => print_openapi_document(),
     };
     match result {
@@ -52,6 +58,11 @@ fn run_server() -> anyhow::Result<()> {
         }
         application.shut_down().await
     })
+}
+
+fn run_catalog_command(command: CatalogCommand) -> anyhow::Result<()> {
+    logging::initialize_logging(LevelFilter::WARN);
+    cli::run_command(command, &read_data_directory(&Environment::from_process())?)
 }
 
 fn print_openapi_document() -> anyhow::Result<()> {

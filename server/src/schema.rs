@@ -29,6 +29,52 @@ diesel::table! {
 }
 
 diesel::table! {
+    map_areas (map_id, id) {
+        map_id -> Text,
+        id -> Text,
+        floor_id -> Text,
+        name -> Text,
+    }
+}
+
+diesel::table! {
+    map_documents (map_id) {
+        map_id -> Text,
+        document -> Text,
+    }
+}
+
+diesel::table! {
+    map_floors (map_id, id) {
+        map_id -> Text,
+        id -> Text,
+        width_px -> Integer,
+        height_px -> Integer,
+    }
+}
+
+diesel::table! {
+    map_version_counters (map_id) {
+        map_id -> Text,
+        last_version -> Integer,
+    }
+}
+
+diesel::table! {
+    maps (id) {
+        id -> Text,
+        name -> Text,
+        place_name -> Text,
+        version -> Integer,
+        file_bytes -> BigInt,
+        floor_count -> Integer,
+        thumbnail_url -> Text,
+        search_text -> Text,
+        content_hash -> Binary,
+    }
+}
+
+diesel::table! {
     meeting_points (group_id) {
         group_id -> Text,
         map_id -> Text,
@@ -95,6 +141,9 @@ diesel::joinable!(auth_sessions -> users (user_id));
 diesel::joinable!(group_maps -> groups (group_id));
 diesel::joinable!(group_maps -> users (set_by));
 diesel::joinable!(groups -> users (creator_id));
+diesel::joinable!(map_areas -> maps (map_id));
+diesel::joinable!(map_documents -> maps (map_id));
+diesel::joinable!(map_floors -> maps (map_id));
 diesel::joinable!(meeting_points -> groups (group_id));
 diesel::joinable!(meeting_points -> users (set_by));
 diesel::joinable!(memberships -> groups (group_id));
@@ -104,6 +153,11 @@ diesel::allow_tables_to_appear_in_same_query!(
     auth_sessions,
     group_maps,
     groups,
+    map_areas,
+    map_documents,
+    map_floors,
+    map_version_counters,
+    maps,
     meeting_points,
     memberships,
     settings,

@@ -20,12 +20,16 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
+use crate::{catalog, invite_page};
 
 const MAX_BODY_BYTES: usize = 16 * 1024;
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 
 fn register_routes(config: &mut ServiceConfig) {
-    config.service(health::get_health);
+    config
+        .service(health::get_health)
+        .configure(catalog::routes::register_routes)
+        .configure(invite_page::register_routes);
 }
 
 pub fn start_server(listener: TcpListener, state: Arc<AppState>) -> io::Result<ServerHandle> {
