@@ -1,0 +1,28 @@
+import * as Clipboard from 'expo-clipboard';
+import * as Linking from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Share } from 'react-native';
+
+/** Holds the splash screen from now until `hideSplashScreen` is called. */
+export function createSystemAdapter() {
+  SplashScreen.preventAutoHideAsync();
+
+  return {
+    openSettings: () => Linking.openSettings(),
+    async shareText({ message }) {
+      await Share.share({ message });
+    },
+    async copyText(text) {
+      await Clipboard.setStringAsync(text);
+    },
+    getRegionCode: () => getLocales()[0].regionCode,
+    uses24HourClock: () => getCalendars()[0].uses24hourClock ?? true,
+    getInitialUrl: () => Linking.getInitialURL(),
+    subscribeUrl(listener) {
+      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+      return () => subscription.remove();
+    },
+    hideSplashScreen: () => SplashScreen.hideAsync(),
+  };
+}
