@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import cors from 'cors';
+import express from 'express';
+import { createProxyServer } from 'httpxy';
+
+// The preview has another origin than the server. A phone app has none, so production needs no CORS.
+const CORS_OPTIONS = { exposedHeaders: ['Date', 'Retry-After'], maxAge: 600 };
+
+/**
+ * Does Caddy's job: /socket.io goes to the relay, and the rest to the API. It also serves
+ * `controlRouter` under /dev and, if given, the files in `staticDirectory`.
+ */
+export async function startProxy({ host, port, apiUrl, relayUrl, controlRouter, staticDirectory }) {
+  const proxy = createProxyServer();
+  const sockets = new Set();
+  const getProxyOptions = ({ url }) => ({
+    target: url.startsWith('/socket.io') ? relayUrl : apiUrl,
+  });
+
+  const app = express();
+  app.use(cors(CORS_OPTIONS));
+  app.use('/dev', controlRouter);
+  if (staticDirectory) {
+    app.use(express.static(staticDirectory));
+  }
+  app.use((request, response) =>
+    proxy.web(request, response, getProxyOptions(request)).catch(() => response.status(502).end()),
+  );
+
+  const server = app.listen(port, host);
+  server.on('upgrade', (request, socket, head) =>
+    proxy.ws(request, socket, getProxyOptions(request), head).catch(() => socket.destroy()),
+  );
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+  await once(server, 'listening');
+
+  return {
+    stop() {
+      server.close();
+      sockets.forEach((socket) => socket.destroy());
+    },
+  };
+}
