@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
@@ -37,6 +37,9 @@ export function ConfirmDialog({
   useAnnouncement(isVisible ? title : null);
 
   useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
     if (isVisible && isDestructive) {
       haptics.playFeedback('warning');
     }

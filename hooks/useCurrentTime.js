@@ -1,4 +1,5 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { createTicker } from '../utils/ticker.js';
 import { useServices } from './useServices.js';
 
@@ -12,16 +13,9 @@ function getSharedTicker(appState) {
   return tickersByAppState.get(appState);
 }
 
-function createSnapshotGetter(clock, selector) {
-  let snapshot = null;
-  return function getSnapshot() {
-    // Rounded up, so that a countdown never starts above its full duration.
-    const nowMs = Math.ceil(clock.getTimeMs() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS;
-    if (snapshot?.nowMs !== nowMs) {
-      snapshot = { nowMs, value: selector(nowMs) };
-    }
-    return snapshot.value;
-  };
+/** Rounds up, so that a countdown never starts above its full duration. */
+function getTickTimeMs(clock) {
+  return Math.ceil(clock.getTimeMs() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS;
 }
 
 function selectTime(nowMs) {
@@ -30,10 +24,12 @@ function selectTime(nowMs) {
 
 /**
  * Returns the server time in milliseconds, updated every second by one timer that all components
- * share. With `selector`, returns `selector(nowMs)` and re-renders only when that value changes.
+ * share. With `selector`, returns `selector(nowMs)` and re-renders only when that value changes,
+ * compared shallowly.
  */
 export function useCurrentTime(selector = selectTime) {
   const { clock, device } = useServices();
-  const getSnapshot = useMemo(() => createSnapshotGetter(clock, selector), [clock, selector]);
-  return useSyncExternalStore(getSharedTicker(device.appState).subscribe, getSnapshot);
+  const { subscribe } = getSharedTicker(device.appState);
+  const selectValue = useShallow(selector);
+  return useSyncExternalStore(subscribe, () => selectValue(getTickTimeMs(clock)));
 }

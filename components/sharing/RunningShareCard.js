@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Radio from 'lucide-react-native/icons/radio';
+import { StyleSheet, Text, View } from 'react-native';
+import { useClockTimeFormat } from '../../hooks/useClockTimeFormat.js';
+import { colors } from '../../styles/colors.js';
+import { radii, spacing } from '../../styles/spacing.js';
+import { typography } from '../../styles/typography.js';
+import { Button } from '../Button.js';
+
+/** The timer of a running share, what its status means for friends, and the Stop button. */
+export function RunningShareCard({ ownShare, isStopping, onStop }) {
+  const { share, tone, color, remainingText, explanation } = ownShare;
+  const formatTime = useClockTimeFormat();
+  const Icon = tone === 'active' ? Radio : CircleAlert;
+  const endText =
+    share.endsAtMs === null
+      ? 'Sharing with no end time'
+      : `Sharing until ${formatTime(share.endsAtMs)}`;
+
+  return (
+    <View style={[styles.card, tone === 'warning' && styles.warningCard]}>
+      <Icon color={color} size={24} />
+      <View accessible style={styles.textColumn}>
+        <Text style={[typography.heading, { color }]}>{remainingText ?? 'Until you stop'}</Text>
+        <Text style={styles.detail}>{explanation ?? endText}</Text>
+      </View>
+      <Button
+        isLoading={isStopping}
+        label="Stop"
+        onPress={onStop}
+        size="compact"
+        style={styles.stopButton}
+        variant="light"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.sharingActiveSurface,
+  },
+  warningCard: { backgroundColor: colors.warningSurface },
+  textColumn: { flex: 1 },
+  detail: { ...typography.secondary, color: colors.text },
+  stopButton: { minWidth: 80 },
+});

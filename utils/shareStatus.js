@@ -1,0 +1,61 @@
+import { formatRemainingTime } from './timeFormat.js';
+
+/** `tone` is "active" only while friends receive the position. */
+const PRESENTATIONS_BY_STATUS = {
+  active: { tone: 'active', statusText: 'Sharing', explanation: null },
+  foregroundOnly: {
+    tone: 'active',
+    statusText: 'While app is open',
+    explanation: 'Friends see you move only while the app is open.',
+  },
+  otherDevice: {
+    tone: 'active',
+    statusText: 'On other phone',
+    explanation: 'Your other phone is sending your position.',
+  },
+  waitingForGps: {
+    tone: 'warning',
+    statusText: 'Waiting for GPS',
+    explanation: 'Waiting for GPS. It’s quickest under open sky.',
+  },
+  weakSignal: {
+    tone: 'warning',
+    statusText: 'Weak signal',
+    explanation: 'The GPS signal is too weak to update your position.',
+  },
+  reconnecting: {
+    tone: 'warning',
+    statusText: 'Reconnecting',
+    explanation: 'Reconnecting. Friends see your last position.',
+  },
+  pending: {
+    tone: 'warning',
+    statusText: 'Not visible yet',
+    explanation: 'Friends can’t see you yet. Sharing starts when you’re back online.',
+  },
+  locationOff: {
+    tone: 'warning',
+    statusText: 'No location',
+    explanation: 'Friends can’t see you move until precise location is on.',
+  },
+};
+
+const NO_SHARE = { tone: 'off', label: 'Not sharing', remainingText: null, explanation: null };
+
+/**
+ * Returns the texts that describe the user's own share, such as "Sharing · 1:42 left".
+ *
+ * @param {{ status: keyof PRESENTATIONS_BY_STATUS, endsAtMs: number | null } | null} share
+ * @returns {{ tone: 'active' | 'warning' | 'off', label: string, remainingText: string | null,
+ *   explanation: string | null }}
+ */
+export function describeShare(share, nowMs) {
+  if (!share || (share.endsAtMs !== null && share.endsAtMs <= nowMs)) {
+    return NO_SHARE;
+  }
+  const { tone, statusText, explanation } = PRESENTATIONS_BY_STATUS[share.status];
+  const remainingText =
+    share.endsAtMs === null ? null : `${formatRemainingTime(share.endsAtMs - nowMs)} left`;
+  const label = `${statusText} · ${remainingText ?? 'until you stop'}`;
+  return { tone, label, remainingText, explanation };
+}
