@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useBottomPadding } from '../../hooks/useBottomPadding.js';
+import { colors } from '../../styles/colors.js';
+import { radii, spacing } from '../../styles/spacing.js';
+import { SheetHandle } from '../SheetHandle.js';
+
+const SWIPE_AREA_HEIGHT = 72;
+const MIN_SWIPE_DISTANCE = 24;
+
+/** The surface at the bottom of the map. Its handle and first row can be swiped. */
+export function MapPanel({ onSwipeUp, onSwipeDown, testID, children }) {
+  const paddingBottom = useBottomPadding();
+  const swipeGesture = Gesture.Pan()
+    .withTestId('panel-swipe')
+    .runOnJS(true)
+    .hitSlop({ top: 0, height: SWIPE_AREA_HEIGHT })
+    .activeOffsetY([-spacing.md, spacing.md])
+    .onEnd(({ translationY }) => {
+      if (translationY < -MIN_SWIPE_DISTANCE) onSwipeUp?.();
+      if (translationY > MIN_SWIPE_DISTANCE) onSwipeDown?.();
+    });
+
+  return (
+    <GestureDetector gesture={swipeGesture}>
+      <View style={[styles.panel, { paddingBottom }]} testID={testID}>
+        <SheetHandle />
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The side and bottom borders lie just outside the screen.
+  panel: {
+    flexShrink: 1,
+    margin: -1,
+    marginTop: 0,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,93 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../styles/colors.js';
+import { markerSizes } from '../../styles/markers.js';
+import { radii, sizes } from '../../styles/spacing.js';
+import { Avatar } from '../Avatar.js';
+
+const { discDiameter, discOverlap, outlineWidth, ringWidth, meetingSide } = markerSizes;
+
+// The pointer is a square turned by 45 degrees and narrowed. Its lowest corner is the tip.
+const POINTER_SIDE = 15;
+const POINTER_CENTER_OFFSET = markerSizes.headCenterOffset - POINTER_SIDE / Math.SQRT2;
+
+const MemberDisc = memo(function MemberDisc({ name, color, ringColor }) {
+  return (
+    <Avatar
+      color={color}
+      name={name}
+      size={discDiameter}
+      style={[styles.disc, { outlineColor: ringColor }]}
+    />
+  );
+});
+
+/**
+ * The discs of a marker or an edge arrow, in their ring.
+ *
+ * @param {object} props
+ * @param {import('./useMarkerContent.js').MarkerDisc[]} props.discs
+ * @param {boolean} props.hasFlag Shows the meeting point's flag before the discs.
+ * @param {boolean} props.hasPointer Adds the pointer, which extends below this view.
+ */
+export function MarkerHead({ discs, hasFlag, isStale, hasPointer = false }) {
+  const isFlagOnly = discs.length === 0;
+  const memberRingColor = isStale ? colors.staleBorder : colors.background;
+  const ringColor = isFlagOnly ? colors.primary : memberRingColor;
+
+  return (
+    <View style={[styles.head, isFlagOnly && styles.flagHead, { backgroundColor: ringColor }]}>
+      {hasPointer && (
+        <View style={[styles.pointer, { backgroundColor: ringColor }]} testID="marker-pointer" />
+      )}
+      {hasFlag && (
+        <View style={[styles.disc, styles.flagDisc]}>
+          <Flag color={colors.text} size={sizes.icon} />
+        </View>
+      )}
+      {discs.map(({ id, name, color }) => (
+        <MemberDisc key={id} color={color} name={name} ringColor={ringColor} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    height: markerSizes.headDiameter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: ringWidth + discOverlap / 2,
+    borderWidth: outlineWidth,
+    borderColor: colors.surfaceLight,
+    borderRadius: radii.pill,
+  },
+  flagHead: {
+    width: meetingSide + 2 * outlineWidth,
+    height: meetingSide + 2 * outlineWidth,
+    margin: (markerSizes.headDiameter - meetingSide) / 2 - outlineWidth,
+    paddingHorizontal: 0,
+    borderRadius: markerSizes.meetingRadius + outlineWidth,
+  },
+  pointer: {
+    position: 'absolute',
+    width: POINTER_SIDE,
+    height: POINTER_SIDE,
+    borderRightWidth: outlineWidth,
+    borderBottomWidth: outlineWidth,
+    borderColor: colors.surfaceLight,
+    transform: [{ translateY: POINTER_CENTER_OFFSET }, { scaleX: 0.8 }, { rotate: '45deg' }],
+  },
+  disc: { marginHorizontal: -discOverlap / 2, outlineStyle: 'solid', outlineWidth: 2 },
+  flagDisc: {
+    width: discDiameter,
+    height: discDiameter,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    outlineWidth: 0,
+    backgroundColor: colors.primary,
+  },
+});

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { layOutMarkers } from '../geo/markerLayout.js';
+import { listMapItems, MEETING_ITEM_ID } from '../stores/mapItems.js';
+import { markerSizes } from '../styles/markers.js';
+import { getFirstName } from '../utils/text.js';
+import { useMemberPositions } from './useMemberPositions.js';
+
+// Labels are placed before they are rendered, so their widths are estimated, in points.
+const CHARACTER_WIDTH = 7;
+const SHARING_AGE_WIDTH = 56;
+const STOPPED_AGE_WIDTH = 150;
+const MEETING_LABEL_WIDTH = 120;
+
+const PRIORITIES = { selected: 0, meetingPoint: 1, sharing: 2, stopped: 3, own: 4 };
+
+function getMemberTraits({ userId, displayName, shareSession }, ownUserId) {
+  const isSharing = shareSession?.state === 'active';
+  const nameWidth = getFirstName(displayName).length * CHARACTER_WIDTH;
+  const ageWidth = isSharing ? SHARING_AGE_WIDTH : STOPPED_AGE_WIDTH;
+  const friendPriority = isSharing ? PRIORITIES.sharing : PRIORITIES.stopped;
+  return {
+    labelWidth: Math.min(nameWidth, markerSizes.labelNameMaxWidth) + ageWidth,
+    priority: userId === ownUserId ? PRIORITIES.own : friendPriority,
+  };
+}
+
+function getTraitsByItemId({ group, ownUserId }, selectedItemId) {
+  const traitsByItemId = new Map([
+    [MEETING_ITEM_ID, { labelWidth: MEETING_LABEL_WIDTH, priority: PRIORITIES.meetingPoint }],
+    ...group.members.map((member) => [member.userId, getMemberTraits(member, ownUserId)]),
+  ]);
+  const selectedTraits = traitsByItemId.get(selectedItemId);
+  if (selectedTraits) selectedTraits.priority = PRIORITIES.selected;
+  return traitsByItemId;
+}
+
+/**
+ * Returns the markers and edge arrows of a floor. It re-renders when a member joins or leaves a
+ * cluster or the view, not when one merely moves.
+ *
+ * @param {import('../components/map/VenueMapView.js').FloorView} floorView
+ */
+export function useMarkerLayout({ scene, floor, region, controller }, selectedItemId) {
+  const viewport = useStore(controller.snapshotStore);
+  const traitsByItemId = useMemo(
+    () => getTraitsByItemId(scene, selectedItemId),
+    [scene, selectedItemId],
+  );
+
+  return useMemberPositions(scene, (getPosition) => {
+    const items = listMapItems(scene, floor, getPosition)
+      // On the map the user is a dot, which joins no cluster.
+      .filter((item) => item.id !== scene.ownUserId || !item.isOnMap)
+      .map((item) => ({ ...item, ...traitsByItemId.get(item.id) }))
+      .sort((itemA, itemB) => itemA.priority - itemB.priority);
+    return layOutMarkers(items, viewport, region);
+  });
+}

@@ -1,0 +1,154 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { MapUpdateBanner } from '../components/catalog/MapUpdateBanner.js';
+import { InvitePrompt } from '../components/groups/InvitePrompt.js';
+import { GroupPanel } from '../components/map/GroupPanel.js';
+import { MapOverlays } from '../components/map/MapOverlays.js';
+import { MapPlaceholder } from '../components/map/MapPlaceholder.js';
+import { MapStatusBar } from '../components/map/MapStatusBar.js';
+import { MapTopBar } from '../components/map/MapTopBar.js';
+import { VenueMapView } from '../components/map/VenueMapView.js';
+import { MeetingPointEditor } from '../components/meeting/MeetingPointEditor.js';
+import { OfflineBanner } from '../components/OfflineBanner.js';
+import { LocationBanner } from '../components/sharing/LocationBanner.js';
+import { useGroup } from '../hooks/useGroup.js';
+import { useLayoutRect } from '../hooks/useLayoutRect.js';
+import { useMapFocus } from '../hooks/useMapFocus.js';
+import { useMapScene } from '../hooks/useMapScene.js';
+import { useMeetingDraft } from '../hooks/useMeetingDraft.js';
+import { useServices } from '../hooks/useServices.js';
+import { colors } from '../styles/colors.js';
+import { spacing } from '../styles/spacing.js';
+
+function GroupMap({ group, navigation }) {
+  const groupId = group.id;
+  const scene = useMapScene(group);
+  const focus = useMapFocus();
+  const meetingDraft = useMeetingDraft(scene);
+  const [overlay, setOverlay] = useState(null);
+  const [clearRect, handleClearAreaLayout] = useLayoutRect();
+  const mapViewRef = useRef(null);
+  const hasMap = scene.venueMap !== null;
+
+  const { location } = useServices();
+  useFocusEffect(useCallback(() => location.watchOwnPosition(), [location]));
+
+  const { selectItem, clearSelection, releaseCamera } = focus.actions;
+  const handlePressItems = useCallback(
+    (itemIds) => {
+      if (itemIds.length === 1) selectItem(itemIds[0]);
+      else setOverlay({ type: 'members', itemIds });
+    },
+    [selectItem],
+  );
+
+  const openShareSheet = () => setOverlay({ type: 'share' });
+  const browseCatalog = () => navigation.navigate('Catalog', { groupId });
+
+  function openEditor() {
+    releaseCamera();
+    meetingDraft.actions.openEditor();
+  }
+
+  function cancelEditor() {
+    Keyboard.dismiss();
+    if (meetingDraft.hasUnsavedLabel) setOverlay({ type: 'discardDraft' });
+    else meetingDraft.actions.closeEditor();
+  }
+
+  function dropPinAtCenter() {
+    const { floor, point } = mapViewRef.current.getCenter();
+    meetingDraft.actions.dropPin(floor, point);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <View aria-hidden={overlay !== null} style={styles.screen}>
+        {hasMap && clearRect && (
+          <VenueMapView
+            key={`${scene.mapId}/${scene.venueMap.version}`}
+            ref={mapViewRef}
+            clearRect={clearRect}
+            focus={focus}
+            meetingDraft={meetingDraft}
+            onChooseMap={() => setOverlay({ type: 'mapChooser' })}
+            onPressItems={handlePressItems}
+            scene={scene}
+          />
+        )}
+        {hasMap && <MapStatusBar isDimmed={overlay !== null} />}
+        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <MapTopBar
+            group={group}
+            isOverMap={hasMap}
+            onBack={meetingDraft.isEditing ? cancelEditor : () => navigation.goBack()}
+            onOpenSettings={() => navigation.navigate('GroupSettings', { groupId })}
+            onPressStatus={openShareSheet}
+          />
+          <View style={styles.banners}>
+            <OfflineBanner />
+            {!meetingDraft.isEditing && (
+              <>
+                <LocationBanner />
+                <MapUpdateBanner groupId={groupId} />
+                <InvitePrompt groupId={groupId} />
+              </>
+            )}
+          </View>
+          <View onLayout={handleClearAreaLayout} style={styles.column} testID="map-clear-area">
+            {!hasMap && (
+              <MapPlaceholder
+                groupId={groupId}
+                mapId={scene.mapId}
+                onBrowseCatalog={browseCatalog}
+              />
+            )}
+          </View>
+          {meetingDraft.isEditing ? (
+            <MeetingPointEditor
+              draft={meetingDraft}
+              onCancel={cancelEditor}
+              onDropPinAtCenter={dropPinAtCenter}
+              scene={scene}
+            />
+          ) : (
+            <GroupPanel
+              onClearSelection={clearSelection}
+              onEditMeetingPoint={openEditor}
+              onOpenMembers={() => setOverlay({ type: 'members' })}
+              onShare={openShareSheet}
+              scene={scene}
+              selectedItemId={focus.selectedItemId}
+            />
+          )}
+        </KeyboardAvoidingView>
+      </View>
+      <MapOverlays
+        onBrowseCatalog={browseCatalog}
+        onChangeOverlay={setOverlay}
+        onDiscardDraft={meetingDraft.actions.closeEditor}
+        onShowItem={selectItem}
+        overlay={overlay}
+        scene={scene}
+      />
+    </View>
+  );
+}
+
+export function GroupMapScreen({ navigation, route }) {
+  const group = useGroup(route.params.groupId);
+  // The navigator closes this screen once the user is no longer a member.
+  return group ? <GroupMap key={group.id} group={group} navigation={navigation} /> : null;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  column: { flex: 1, pointerEvents: 'box-none' },
+  banners: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.mapMargin,
+    pointerEvents: 'box-none',
+  },
+});
