@@ -1,4 +1,4 @@
-import { selectMember } from '../stores/selectors.js';
+import { selectOwnShare } from '../stores/ownShare.js';
 import { colors } from '../styles/colors.js';
 import { describeShare } from '../utils/shareStatus.js';
 import { useCurrentTime } from './useCurrentTime.js';
@@ -12,27 +12,14 @@ const COLORS_BY_TONE = {
   off: colors.textMuted,
 };
 
-function getOtherDeviceShare(shareSession) {
-  if (shareSession?.state !== 'active') {
-    return null;
-  }
-  const { endsAt } = shareSession;
-  return { status: 'otherDevice', endsAtMs: endsAt === null ? null : Date.parse(endsAt) };
-}
-
-/**
- * Describes the user's share with `groupId`, from this device or another one: the fields of
- * `describeShare`, the `color` of its tone, and the `share` itself, which is null when off.
- */
+/** Returns `describeShare` of the user's share with `groupId`, and the `color` of its tone. */
 export function useOwnShare(groupId) {
-  const ownMember = selectMember(useGroup(groupId), useOwnUserId());
-  const localShare = useStoreState('sharing', (state) => state.sharesByGroupId[groupId]);
-  const share = localShare ?? getOtherDeviceShare(ownMember?.shareSession);
-  const description = useCurrentTime((nowMs) => describeShare(share, nowMs));
+  const group = useGroup(groupId);
+  const userId = useOwnUserId();
+  const sharingState = useStoreState('sharing', (state) => state);
+  const description = useCurrentTime((nowMs) =>
+    describeShare(selectOwnShare({ group, userId, sharingState, nowMs }), nowMs),
+  );
 
-  return {
-    ...description,
-    color: COLORS_BY_TONE[description.tone],
-    share: description.tone === 'off' ? null : share,
-  };
+  return { ...description, color: COLORS_BY_TONE[description.tone] };
 }

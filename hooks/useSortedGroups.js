@@ -1,4 +1,5 @@
-import { isSessionActive, selectMember } from '../stores/selectors.js';
+import { selectOwnShare } from '../stores/ownShare.js';
+import { selectMember } from '../stores/selectors.js';
 import { useCurrentTime } from './useCurrentTime.js';
 import { useOwnUserId } from './useOwnUserId.js';
 import { useStoreState } from './useStoreState.js';
@@ -7,16 +8,15 @@ import { useStoreState } from './useStoreState.js';
 export function useSortedGroups() {
   const userId = useOwnUserId();
   const groups = useStoreState('groups', (state) => Object.values(state.groupsById));
-  const sharedGroupIds = useStoreState('sharing', (state) => Object.keys(state.sharesByGroupId));
+  const sharingState = useStoreState('sharing', (state) => state);
 
   return useCurrentTime((nowMs) =>
     groups
-      .map((group) => {
-        const ownMember = selectMember(group, userId);
-        const isShared =
-          sharedGroupIds.includes(group.id) || isSessionActive(ownMember?.shareSession, nowMs);
-        return { group, rank: isShared ? 0 : 1, joinedAtMs: Date.parse(ownMember?.joinedAt) };
-      })
+      .map((group) => ({
+        group,
+        rank: selectOwnShare({ group, userId, sharingState, nowMs }) ? 0 : 1,
+        joinedAtMs: Date.parse(selectMember(group, userId)?.joinedAt),
+      }))
       .sort((first, second) => first.rank - second.rank || second.joinedAtMs - first.joinedAtMs)
       .map(({ group }) => group),
   );

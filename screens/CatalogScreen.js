@@ -10,7 +10,7 @@ import { useGroup } from '../hooks/useGroup.js';
 import { useServices } from '../hooks/useServices.js';
 import { spacing } from '../styles/spacing.js';
 
-const QUERY_MAX_LENGTH = 80;
+const QUERY_MAX_LENGTH = 100;
 
 /** With the route parameter `groupId`, it also offers installed maps as that group's map. */
 export function CatalogScreen({ navigation, route }) {

@@ -40,22 +40,27 @@ const PRESENTATIONS_BY_STATUS = {
   },
 };
 
-const NO_SHARE = { tone: 'off', label: 'Not sharing', remainingText: null, explanation: null };
+const NO_SHARE = {
+  isRunning: false,
+  tone: 'off',
+  label: 'Not sharing',
+  remainingText: null,
+  explanation: null,
+};
 
 /**
- * Returns the texts that describe the user's own share, such as "Sharing · 1:42 left".
+ * Extends the user's own running `share` with its tone and texts, such as the label
+ * "Sharing · 1:42 left". `remainingText` is null for a share without an end.
  *
  * @param {{ status: keyof PRESENTATIONS_BY_STATUS, endsAtMs: number | null } | null} share
- * @returns {{ tone: 'active' | 'warning' | 'off', label: string, remainingText: string | null,
- *   explanation: string | null }}
  */
 export function describeShare(share, nowMs) {
-  if (!share || (share.endsAtMs !== null && share.endsAtMs <= nowMs)) {
+  if (!share) {
     return NO_SHARE;
   }
   const { tone, statusText, explanation } = PRESENTATIONS_BY_STATUS[share.status];
   const remainingText =
     share.endsAtMs === null ? null : `${formatRemainingTime(share.endsAtMs - nowMs)} left`;
   const label = `${statusText} · ${remainingText ?? 'until you stop'}`;
-  return { tone, label, remainingText, explanation };
+  return { ...share, isRunning: true, tone, label, remainingText, explanation };
 }

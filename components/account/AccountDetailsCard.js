@@ -27,7 +27,11 @@ export function AccountDetailsCard({ phoneNumber, displayName, onEditName }) {
   return (
     <Card>
       <View accessible style={surfaces.row}>
-        <DetailContent icon={Phone} label="Phone" value={formatPhoneNumber(phoneNumber)} />
+        <DetailContent
+          icon={Phone}
+          label="Phone"
+          value={phoneNumber && formatPhoneNumber(phoneNumber)}
+        />
       </View>
       <Divider />
       <PressableRow accessibilityLabel={`Edit name: ${displayName}`} onPress={onEditName}>

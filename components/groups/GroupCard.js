@@ -13,7 +13,7 @@ import { ShareStatusChip } from '../sharing/ShareStatusChip.js';
 /** A group in the list: a large card while the user shares with it, otherwise a compact one. */
 export function GroupCard({ group, thumbnailSize, onPress }) {
   const ownShare = useOwnShare(group.id);
-  const isLarge = ownShare.share !== null;
+  const isLarge = ownShare.isRunning;
   const memberCountText = formatCount(group.members.length, 'member');
 
   return (

@@ -9,13 +9,11 @@ import { Button } from '../Button.js';
 
 /** The timer of a running share, what its status means for friends, and the Stop button. */
 export function RunningShareCard({ ownShare, isStopping, onStop }) {
-  const { share, tone, color, remainingText, explanation } = ownShare;
+  const { endsAtMs, tone, color, remainingText, explanation } = ownShare;
   const formatTime = useClockTimeFormat();
   const Icon = tone === 'active' ? Radio : CircleAlert;
   const endText =
-    share.endsAtMs === null
-      ? 'Sharing with no end time'
-      : `Sharing until ${formatTime(share.endsAtMs)}`;
+    endsAtMs === null ? 'Sharing with no end time' : `Sharing until ${formatTime(endsAtMs)}`;
 
   return (
     <View style={[styles.card, tone === 'warning' && styles.warningCard]}>

@@ -22,7 +22,7 @@ export function ShareSheetContent({ groupId, onClose }) {
   const ownShare = useOwnShare(groupId);
   const formatTime = useClockTimeFormat();
   const options = sharing.getShareOptions(useCurrentTime());
-  const [selectedOptionId, setSelectedOptionId] = useState(ownShare.share?.optionId);
+  const [selectedOptionId, setSelectedOptionId] = useState(ownShare.optionId);
   const option = options.find(({ id }) => id === selectedOptionId) ?? options[0];
 
   const start = useAsyncAction(async () => {
@@ -65,7 +65,7 @@ export function ShareSheetContent({ groupId, onClose }) {
         title="Share your location"
       />
       <ScrollContent>
-        {ownShare.share && (
+        {ownShare.isRunning && (
           <RunningShareCard isStopping={stop.isPending} onStop={stop.run} ownShare={ownShare} />
         )}
         <ShareOptionList

@@ -1,0 +1,78 @@
+import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
+import { expect, test } from '../support/fixtures.js';
+import { captureScreen } from './capture.js';
+import { createGroup, openGroup, pressButton } from './scenarios.js';
+
+/** Leaves the requests for one tile unanswered, so that a download stays partly complete. */
+function stallDownload(page) {
+  return page.route('**/tiles/0/9_12.webp', () => {});
+}
+
+test('catalog', async ({ openPhone }) => {
+  const phone = await openPhone({ displayName: 'Alex Sample' });
+  const { page } = phone;
+  await phone.callService('maps.installMap', 'larkby-expo');
+  await stallDownload(page);
+  await pressButton(page, 'Catalog');
+  await pressButton(page, 'Install: Larkfield Festival');
+  await captureScreen(phone, 'catalog');
+
+  await pressButton(page, 'Cancel download of Larkfield Festival');
+  await pressButton(page, 'Remove: Larkby Expo Centre');
+  await captureScreen(phone, 'catalog-remove');
+
+  await pressButton(page, 'Cancel');
+  await page.route('**/maps/larkby-old-town', (route) => route.abort());
+  await pressButton(page, 'Install: Larkby Old Town');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'catalog-install-failed');
+
+  await page.getByRole('searchbox').fill('Atlantis');
+  await expect(page.getByText('No maps found')).toBeVisible();
+  await captureScreen(phone, 'catalog-no-results');
+
+  await phone.setNetwork('stalled');
+  await page.getByRole('searchbox').fill('Pistes');
+  await captureScreen(phone, 'catalog-loading');
+
+  await phone.setNetwork('none');
+  await expect(page.getByText('Couldn’t load the catalog')).toBeVisible();
+  await captureScreen(phone, 'catalog-failed');
+
+  await expect(page.getByText('No installed map matches')).toBeVisible();
+  await captureScreen(phone, 'catalog-offline-no-results');
+
+  await pressButton(page, 'Clear search');
+  await captureScreen(phone, 'catalog-offline');
+});
+
+test('map suggestion and chooser', async ({ addMember, openPhone, stack }) => {
+  const venueMap = await loadVenueMap(stack.url, 'larkfield');
+  const phone = await openPhone({ displayName: 'Alex Sample', network: 'cellular' });
+  const { page } = phone;
+  const friends = await Promise.all(['Maya Demo', 'Ben Example', 'Cleo Test'].map(addMember));
+  const group = await createGroup(phone, { name: 'Larkfield crew', mapId: 'larkfield', friends });
+  await openGroup(page, group);
+  for (const [index, friend] of friends.entries()) {
+    const position = getAreaPosition(venueMap, venueMap.areas[index]);
+    await friend.startSharing(group.id);
+    await friend.publishPosition(group.id, { ...position, mapId: 'larkfield' });
+  }
+  await expect(page.getByText('Maya and 2 others use this map')).toBeVisible();
+  await captureScreen(phone, 'suggestion');
+
+  await stallDownload(page);
+  await pressButton(page, 'Install');
+  await captureScreen(phone, 'suggestion-downloading');
+
+  await pressButton(page, 'Cancel download of Larkfield Festival');
+  await page.unrouteAll();
+  for (const mapId of ['larkfield', 'larkhorn', 'larkby-expo']) {
+    await phone.callService('maps.installMap', mapId);
+  }
+  await pressButton(page, 'Choose a map');
+  await captureScreen(phone, 'chooser');
+
+  await page.getByRole('radio', { name: 'Larkhorn Pistes' }).click();
+  await captureScreen(phone, 'chooser-confirmation');
+});

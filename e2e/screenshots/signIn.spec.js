@@ -1,0 +1,69 @@
+import { expect, test } from '../support/fixtures.js';
+import { captureScreen } from './capture.js';
+import { pressButton, UNUSUAL_DISPLAY_NAMES } from './scenarios.js';
+
+async function requestCode({ page, phoneNumber }) {
+  await page.getByRole('textbox', { name: 'Phone number' }).fill(phoneNumber);
+  await pressButton(page, 'Send code');
+}
+
+test('phone number', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await captureScreen(phone, 'sign-in-empty');
+
+  await page.getByRole('textbox', { name: 'Phone number' }).pressSequentially('7700');
+  await pressButton(page, 'Send code');
+  await captureScreen(phone, 'sign-in-invalid-number');
+
+  await phone.setNetwork('stalled');
+  await requestCode(phone);
+  await captureScreen(phone, 'sign-in-sending');
+
+  await phone.setNetwork('none');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(phone, 'sign-in-offline');
+});
+
+test('country picker', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await pressButton(phone.page, /^Country code/);
+  await captureScreen(phone, 'country-picker');
+
+  await phone.page.getByRole('searchbox').fill('ger');
+  await captureScreen(phone, 'country-picker-search');
+
+  await phone.page.getByRole('searchbox').fill('Atlantis');
+  await captureScreen(phone, 'country-picker-no-results');
+});
+
+test('code and display name', async ({ openPhone, stack }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const codeField = page.getByRole('textbox', { name: 'Verification code' });
+  await requestCode(phone);
+  await codeField.fill('481');
+  await captureScreen(phone, 'code-entry');
+
+  const code = stack.smsInbox.getLatestCode(phone.phoneNumber);
+  await codeField.fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'code-refused');
+
+  await phone.setNetwork('none');
+  await codeField.fill(code);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(phone, 'code-offline');
+
+  await phone.setNetwork('wifi');
+  await pressButton(page, 'Try again');
+  await pressButton(page, 'Continue');
+  await captureScreen(phone, 'name-missing');
+
+  const namesByCase = { typical: 'Alex Sample', ...UNUSUAL_DISPLAY_NAMES, excess: 'W'.repeat(31) };
+  for (const [caseName, displayName] of Object.entries(namesByCase)) {
+    await page.getByRole('textbox', { name: 'Your name' }).fill(displayName);
+    await captureScreen(phone, `name-${caseName}`);
+  }
+});
