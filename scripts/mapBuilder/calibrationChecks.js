@@ -1,0 +1,78 @@
+/** Checks of a floor's control points and transform. Each `check…` function returns Problem[]. */
+import { isMirrored } from '../../geo/calibrationDiagnostics.js';
+import { getDistanceM } from '../../geo/distance.js';
+import { getCenterPosition } from '../../geo/localPlane.js';
+import { getDistancePx } from '../../geo/points.js';
+import { findMinimum } from '../../geo/statistics.js';
+import { formatDistance } from '../../utils/unitFormat.js';
+import {
+  formatPercentage,
+  formatPixels,
+  formatPoint,
+  formatPosition,
+  formatSize,
+} from './valueFormat.js';
+
+const MAX_RADIUS_M = 1_000_000;
+const MIN_COVERAGE_RATIO = 0.25;
+
+export function checkPointsInImage(floor) {
+  const { controlPoints, widthPx, heightPx } = floor;
+  return controlPoints
+    .filter(({ x, y }) => x < 0 || x > widthPx || y < 0 || y > heightPx)
+    .map((point) => ({
+      location: point.location,
+      message:
+        `pixel (${formatPoint(point)}) is outside the image (${formatSize(floor)}). ` +
+        'x and y are measured from the top-left corner, and y grows downward',
+    }));
+}
+
+export function checkExtent({ controlPoints }) {
+  const center = getCenterPosition(controlPoints);
+  const farthestPoint = findMinimum(controlPoints, (point) => -getDistanceM(center, point));
+  const radiusM = getDistanceM(center, farthestPoint);
+  if (radiusM <= MAX_RADIUS_M) return [];
+  const message =
+    `position ${formatPosition(farthestPoint)} is ${formatDistance(radiusM)} from the centre of ` +
+    `the control points; the limit is ${formatDistance(MAX_RADIUS_M)}. Look for a wrong sign, ` +
+    'or for metres where degrees belong';
+  return [{ location: farthestPoint.location, message }];
+}
+
+export function checkOrientation({ controlPoints, controlPointsLocation }, calibration) {
+  if (!isMirrored(calibration)) return [];
+  const message =
+    'the control points describe a mirrored image. Either latitude and longitude are swapped ' +
+    `(the map's centre would be at lat, lon = ${formatPosition(getCenterPosition(controlPoints))}), ` +
+    'or y is measured upward instead of down from the top edge, or a point is mistyped';
+  return [{ location: controlPointsLocation, message }];
+}
+
+export function checkCoverage({ controlPointsLocation }, coverageRatio) {
+  if (coverageRatio >= MIN_COVERAGE_RATIO) return [];
+  const message =
+    `the control points cover only ${formatPercentage(coverageRatio)} of the image, and the ` +
+    'error grows outside them. Add points near the edges of the venue';
+  return [{ location: controlPointsLocation, message }];
+}
+
+export function checkFolds({ controlPoints }, foldedPoints) {
+  if (foldedPoints.length === 0) return [];
+  const [foldedPoint] = foldedPoints;
+  const nearestPoint = findMinimum(controlPoints, (point) => getDistancePx(point, foldedPoint));
+  const message =
+    `the transform folds beside this point, at pixel (${formatPoint(foldedPoint)}): a marker ` +
+    'there moves against the walking direction. Check the points around each fold in report.html';
+  return [{ location: nearestPoint.location, message }];
+}
+
+export function describeOutlier({ id, controlPoints }, { index, errorPx, predictedPoint }) {
+  const point = controlPoints[index];
+  const message =
+    `outlier: the other points put position ${formatPosition(point)} at pixel ` +
+    `(${formatPoint(predictedPoint)}), ${formatPixels(errorPx)} from (${formatPoint(point)}). ` +
+    'Look for a mistyped digit or two exchanged rows. If the point is correct, add ' +
+    `"checkedPoints": [[${formatPoint(point)}]] to floor "${id}" in map.json`;
+  return { location: point.location, message };
+}
