@@ -44,6 +44,14 @@ function intersectRect(origin, direction, rect) {
   };
 }
 
+/** The centre of `innerRect` or, where a small screen's lower controls block it, just above them. */
+function getRayOrigin(innerRect, blockedRects) {
+  'worklet';
+  const center = getRectCenter(innerRect);
+  const blockedRect = blockedRects.find((rect) => isPointInRect(center, rect));
+  return blockedRect ? { x: center.x, y: Math.max(innerRect.top, blockedRect.top - 1) } : center;
+}
+
 /**
  * Moves the arrow's box from the centre of the region toward `screenPoint`, until it touches the
  * edge or a control.
@@ -58,12 +66,12 @@ export function placeEdgeArrow(screenPoint, { clearRect, controlRects }) {
   const reachY = edgeArrowSizes.height / 2;
   const { margin } = edgeArrowSizes;
   const innerRect = expandRect(clearRect, -reachX - margin, -reachY - margin);
-  const origin = getRectCenter(innerRect);
+  const blockedRects = controlRects.map((controlRect) => expandRect(controlRect, reachX, reachY));
+  const origin = getRayOrigin(innerRect, blockedRects);
   const direction = { x: screenPoint.x - origin.x, y: screenPoint.y - origin.y };
 
   let contact = intersectRect(origin, direction, innerRect).exit;
-  for (const controlRect of controlRects) {
-    const blockedRect = expandRect(controlRect, reachX, reachY);
+  for (const blockedRect of blockedRects) {
     const { entry, exit } = intersectRect(origin, direction, blockedRect);
     if (entry.t < exit.t && exit.t > 0 && entry.t < contact.t) contact = entry;
   }

@@ -22,7 +22,7 @@ export const MarkerLayer = memo(function MarkerLayer({
   const stackedMarkers = [...markers].reverse();
 
   return (
-    <View style={isInteractive ? styles.layer : styles.inactiveLayer}>
+    <View style={isInteractive ? styles.layer : styles.inactiveLayer} testID="marker-layer">
       {stackedMarkers.map(({ itemIds, isInView, labelPlacement }) => (
         <Marker
           key={itemIds[0]}
