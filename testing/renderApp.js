@@ -36,8 +36,9 @@ export function advanceTime(durationMs) {
 }
 
 /** Lets a sheet or dialog finish an entry that is still running, and then its exit. */
-export function finishTransitions() {
-  return advanceTime(3 * durations.sheet);
+export async function finishTransitions() {
+  await advanceTime(durations.sheet);
+  await advanceTime(durations.sheet);
 }
 
 /**
