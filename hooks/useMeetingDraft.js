@@ -16,9 +16,9 @@ export function useMeetingDraft({ group, venueMap }) {
   const savedLabel = group.meetingPoint?.label ?? '';
 
   const location = useMemo(() => {
-    const draftLocation = place && locateMeetingPoint(venueMap, place);
+    const draftLocation = isOpen && place ? locateMeetingPoint(venueMap, place) : null;
     return draftLocation?.point ? draftLocation : null;
-  }, [place, venueMap]);
+  }, [isOpen, place, venueMap]);
 
   function openEditor() {
     setIsOpen(true);

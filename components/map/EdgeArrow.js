@@ -52,10 +52,10 @@ function useArrowStyles({ region, controller }, { point, isOnMap }, side) {
   return { positionStyle, rotationStyle };
 }
 
-/** The distance from the user or, while their position is unknown, from the centre of the view. */
-function useArrowDistance({ floor, region, controller }, position) {
-  const hasOwnFix = useStoreState('location', (state) => state.ownFix !== null);
-  const viewport = useStore(controller.snapshotStore, (snapshot) => (hasOwnFix ? null : snapshot));
+/** From the user; from the centre of the view for the user's own arrow, or without their position. */
+function useArrowDistance({ floor, region, controller }, { position, isLedByUser }) {
+  const isFromUser = useStoreState('location', (state) => state.ownFix !== null && !isLedByUser);
+  const viewport = useStore(controller.snapshotStore, (snapshot) => (isFromUser ? null : snapshot));
   const viewCenter = viewport && getViewCenter(viewport, region.clearRect, floor);
   return useDistanceLabel(
     position,
@@ -80,7 +80,7 @@ const Arrowhead = memo(function Arrowhead({ tone }) {
 function ArrowView({ floorView, content, side, ...pressableProps }) {
   const { discs, members, meetingTitle } = content;
   const { positionStyle, rotationStyle } = useArrowStyles(floorView, content, side);
-  const distanceLabel = useArrowDistance(floorView, content.position);
+  const distanceLabel = useArrowDistance(floorView, content);
   const label = content.isLedByMeetingPoint
     ? { tone: 'meeting', title: meetingTitle }
     : { tone: members.tone, title: members.title, age: members.shortAge };

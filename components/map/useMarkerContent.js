@@ -78,6 +78,7 @@ export function useMarkerContent({ scene, floor }, itemIds) {
     ...placement,
     position,
     isLedByMeetingPoint,
+    isLedByUser: itemIds[0] === scene.ownUserId,
     otherItemCount: formatOtherCount(itemIds),
     discs,
     members,
