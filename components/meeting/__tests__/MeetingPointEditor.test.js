@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { openGroupMap, pressMapPoint, queryButton, settleMap } from '../../../testing/groupMap.js';
+import {
+  openGroupMap,
+  performGesture,
+  pressMapPoint,
+  queryButton,
+  settleMap,
+} from '../../../testing/groupMap.js';
 import {
   enterText,
   finishTransitions,
