@@ -8,6 +8,7 @@ import {
 import { getMean } from '../../geo/statistics.js';
 import {
   checkCoverage,
+  checkDistantPositions,
   checkExtent,
   checkFolds,
   checkOrientation,
@@ -64,6 +65,7 @@ function getExpectedError(pointErrors) {
  */
 export function calibrateFloor(floor) {
   assertNoProblems(checkPointsInImage(floor));
+  assertNoProblems(checkDistantPositions(floor));
   const calibration = fitFloor(floor);
 
   const outliers = findOutliers(floor.controlPoints);

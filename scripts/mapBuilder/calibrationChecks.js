@@ -3,7 +3,7 @@ import { isMirrored } from '../../geo/calibrationDiagnostics.js';
 import { getDistanceM } from '../../geo/distance.js';
 import { getCenterPosition } from '../../geo/localPlane.js';
 import { getDistancePx } from '../../geo/points.js';
-import { findMinimum } from '../../geo/statistics.js';
+import { findMinimum, getMedian, getSum } from '../../geo/statistics.js';
 import { formatDistance } from '../../utils/unitFormat.js';
 import {
   formatPercentage,
@@ -13,6 +13,7 @@ import {
   formatSize,
 } from './valueFormat.js';
 
+const MAX_DISTANCE_IN_DIAGONALS = 10;
 const MAX_RADIUS_M = 1_000_000;
 const MIN_COVERAGE_RATIO = 0.25;
 
@@ -25,6 +26,31 @@ export function checkPointsInImage(floor) {
       message:
         `pixel (${formatPoint(point)}) is outside the image (${formatSize(floor)}). ` +
         'x and y are measured from the top-left corner, and y grows downward',
+    }));
+}
+
+/**
+ * Finds positions many image sizes away from the rest, as a mistyped degree gives. Such a set looks
+ * collinear to the fit, so the outlier test, which needs a fit, cannot name the point.
+ */
+export function checkDistantPositions({ controlPoints, widthPx, heightPx }) {
+  const centralPoint = findMinimum(controlPoints, (candidate) =>
+    getSum(controlPoints.map((point) => getDistanceM(candidate, point))),
+  );
+  const metersPerPixel = getMedian(
+    controlPoints
+      .map((point) => getDistanceM(centralPoint, point) / getDistancePx(centralPoint, point))
+      .filter((scale) => scale > 0),
+  );
+  const maxDistanceM = MAX_DISTANCE_IN_DIAGONALS * Math.hypot(widthPx, heightPx) * metersPerPixel;
+  return controlPoints
+    .filter((point) => !point.isChecked && getDistanceM(centralPoint, point) > maxDistanceM)
+    .map((point) => ({
+      location: point.location,
+      message:
+        `outlier: position ${formatPosition(point)} is ` +
+        `${formatDistance(getDistanceM(centralPoint, point))} from the other points, which are ` +
+        `around ${formatPosition(centralPoint)}. Look for a mistyped digit or a wrong sign`,
     }));
 }
 

@@ -5,11 +5,15 @@ const GROUPED_PATTERNS_BY_DECIMAL_SEPARATOR = {
   '.': /^[+-]?[1-9]\d{0,2}([,\s'’])\d{3}(\1\d{3})*(\.\d+)?$/,
   ',': /^[+-]?[1-9]\d{0,2}([.\s'’])\d{3}(\1\d{3})*(,\d+)?$/,
 };
+const FULLWIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 const HEMISPHERE_PATTERN = /^[NSEW]|[NSEW]$/i;
 const SEXAGESIMAL_PATTERN = /^([+-]?)(\d+)[°º] ?([\d.,]+)['′’](?: ?([\d.,]+)(?:["″”]|'')?)?$/;
 
 function normalizeNumberText(text) {
-  return text.trim().replace(/^[−–]/, '-');
+  return text
+    .replace(FULLWIDTH_PATTERN, (character) => character.normalize('NFKC'))
+    .trim()
+    .replace(/^[−–]/, '-');
 }
 
 /** Parses a number with a decimal point or comma, and without thousands separators. */

@@ -10,6 +10,8 @@ import { createBuildError, formatList, quoteText } from '../problems.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 50;
+// Neither a label such as "#1" nor a spreadsheet error such as "#N/A" starts a comment.
+const COMMENT_PATTERN = /^#(?!\d|[A-Z/0]{2,}[!?]?$)/;
 
 /** Turns "Pixel_X (px)" into "pixelx". */
 function normalizeHeaderName(text) {
@@ -74,11 +76,8 @@ function assertValidHeader({ columns, columnIndexes, names, location }, required
 }
 
 function isDataRecord({ values }, header) {
-  const filledValues = values.filter(Boolean);
   const isRepeatedHeader = values.map(normalizeHeaderName).join() === header.names.join();
-  // A point's label may also start with "#", as in "#1".
-  const isComment = values[0].startsWith('#') && !/^#\w+$/.test(values[0]);
-  return filledValues.length > 0 && !isRepeatedHeader && !isComment;
+  return values.some(Boolean) && !isRepeatedHeader && !COMMENT_PATTERN.test(values[0]);
 }
 
 function createRow({ values, location }, { names, columnIndexes, delimiter }) {

@@ -14,8 +14,8 @@ import {
   THUMBNAIL_PATH,
 } from './packageLayout.js';
 
-// smartSubsample keeps thin coloured lines and small text from bleeding.
-const WEBP_OPTIONS = { quality: 85, smartSubsample: true, effort: 4 };
+// The default effort, 4, takes twice the time for files that are 2% smaller.
+const WEBP_OPTIONS = { quality: 88, effort: 2 };
 const PROGRESS_INTERVAL_MS = 200;
 
 function openFloorImage({ imageFile }) {

@@ -17,8 +17,8 @@ import { createMetricGrid } from './metricGrid.js';
 import { REPORT_STYLES } from './styles.js';
 import { PAGE_TEMPLATE, PARTIAL_TEMPLATES } from './templates.js';
 
-// A shorter arrow, as a ratio of the image width, would be hidden by its own head.
-const MIN_ARROW_RATIO = 0.008;
+// A shorter arrow, as a ratio of the image width, is hidden by its point at every zoom.
+const MIN_ARROW_RATIO = 0.002;
 
 function getWorldMapUrl({ lat, lon }) {
   return `https://www.openstreetmap.org/?mlat=${lat.toFixed(6)}&mlon=${lon.toFixed(6)}&zoom=18`;
@@ -47,16 +47,16 @@ function createErrorView({ errorM, errorPx, affineErrorM, affineErrorPx }) {
 
 /** Returns a view of each control point, the one with the largest error first. */
 function createPointViews(floor) {
-  const getErrorPx = (index) => floor.pointErrors[index]?.errorPx ?? 0;
+  const getErrorM = (index) => floor.pointErrors[index]?.errorM ?? 0;
   const indexes = [...floor.controlPoints.keys()].sort(
-    (indexA, indexB) => getErrorPx(indexB) - getErrorPx(indexA),
+    (indexA, indexB) => getErrorM(indexB) - getErrorM(indexA),
   );
-  const fullBarErrorPx = Math.max(getErrorPx(indexes[0]), 1);
+  const fullBarErrorM = Math.max(getErrorM(indexes[0]), 1);
 
   return indexes.map((index) => {
     const point = floor.controlPoints[index];
     const error = floor.pointErrors[index] ?? null;
-    const hasArrow = getErrorPx(index) >= MIN_ARROW_RATIO * floor.widthPx;
+    const hasArrow = error?.errorPx >= MIN_ARROW_RATIO * floor.widthPx;
     return {
       number: index + 1,
       pointLabel: point.label ?? '',
@@ -67,7 +67,7 @@ function createPointViews(floor) {
       anchor: getAnchor(point, floor),
       predictedAnchor: hasArrow && getAnchor(error.predictedPoint, floor),
       error: error && createErrorView(error),
-      barWidth: formatPercentage(getErrorPx(index) / fullBarErrorPx),
+      barWidth: formatPercentage(getErrorM(index) / fullBarErrorM),
       isOutlier: floor.outlierIndexes.includes(index),
       isChecked: point.isChecked,
     };

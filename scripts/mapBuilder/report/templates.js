@@ -105,7 +105,7 @@ const figure = `
           markerWidth="3.5" markerHeight="3.5" orient="auto"><path d="M0 0L10 5L0 10z"/></marker>
         <g class="folds">{{#folds}}<circle cx="{{left}}" cy="{{top}}" r="7"/>{{/folds}}</g>
         <g class="areas">
-          {{#areas}}<text x="{{anchor.left}}" y="{{anchor.top}}">{{name}}</text>{{/areas}}
+          {{#areas}}<text x="{{anchor.left}}" y="{{anchor.top}}" dy="15">{{name}}</text>{{/areas}}
         </g>
         <g class="arrows" marker-end="url(#{{floorId}}.arrowhead)">
           {{#points}}
@@ -146,8 +146,8 @@ const table = `
       <tr>
         <th>Point</th>
         {{#expectedError}}
-        <th colspan="2">Error on the image</th>
-        <th class="numeric">On the ground</th>
+        <th colspan="2">Error on the ground</th>
+        <th class="numeric">On the image</th>
         <th class="numeric">Affine fit</th>
         {{/expectedError}}
         <th class="numeric">Pixel x, y</th>
@@ -164,9 +164,9 @@ const table = `
           {{#isChecked}}<span class="tag">Checked</span>{{/isChecked}}
         </th>
         {{#error}}
-        <td class="numeric narrow">{{pixels}}</td>
+        <td class="numeric narrow">{{meters}}</td>
         <td class="bar"><span style="width: {{barWidth}}"></span></td>
-        <td class="numeric">{{meters}}</td>
+        <td class="numeric">{{pixels}}</td>
         <td class="numeric muted">{{affineMeters}}</td>
         {{/error}}
         {{#expectedError}}

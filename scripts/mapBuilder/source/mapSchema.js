@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countGraphemes } from '../../../utils/text.js';
+import { isValidName } from '../../../utils/nameRules.js';
 import { quoteText } from '../problems.js';
 
 const MAX_FLOOR_COUNT = 32;
@@ -38,16 +38,18 @@ const textSchema = z
   .regex(/^[^\uFFFD]*$/, 'contains bytes that are not UTF-8; save map.json as UTF-8');
 
 function createNameSchema(maxLength) {
-  return textSchema
-    .normalize('NFC')
-    .refine((text) => countGraphemes(text) <= maxLength, `is longer than ${maxLength} characters`);
+  const message = `is longer than ${maxLength} characters or 1,024 bytes`;
+  return textSchema.normalize().pipe(z.custom((text) => isValidName(text, maxLength), message));
 }
 
-const idSchema = z.string().regex(ID_PATTERN, {
-  error: ({ input }) =>
-    `${quoteText(input)} is not a valid id: use 1 to 64 ASCII letters, digits, "-" or "_", ` +
-    'starting with a letter or digit',
-});
+const idSchema = z
+  .string()
+  .trim()
+  .regex(ID_PATTERN, {
+    error: ({ input }) =>
+      `${quoteText(input)} is not a valid id: use 1 to 64 ASCII letters, digits, "-" or "_", ` +
+      'starting with a letter or digit',
+  });
 
 export const numberSchema = z.preprocess(unquoteNumber, z.number());
 
