@@ -1,19 +1,28 @@
 //! Starts and stops the parts of the server.
 
 use std::io;
-use std::net::{SocketAddr, TcpListener};
+use std::net::SocketAddr;
 use std::sync::Arc;
 
 use actix_web::dev::ServerHandle;
 use anyhow::Context;
+use tokio::net::{TcpListener, TcpSocket};
 use tokio::runtime::{Builder, Runtime};
+use tokio_cron_scheduler::JobScheduler;
 
 use crate::clock::Clock;
 use crate::config::Config;
-use crate::http;
+use crate::groups::changes::load_registry;
+use crate::relay::Relay;
 use crate::state::AppState;
+use crate::{http, jobs};
+
+/// After a restart, every client reconnects within a few seconds.
+const LISTEN_BACKLOG: u32 = 4096;
 
 /// Builds the runtime of the relay and the jobs. Actix starts its own worker threads.
+///
+/// One worker relays a position with less CPU time than several, which wake each other.
 pub fn build_runtime() -> io::Result<Runtime> {
     Builder::new_multi_thread()
         .worker_threads(1)
@@ -24,23 +33,56 @@ pub fn build_runtime() -> io::Result<Runtime> {
 /// A running server.
 pub struct Application {
     pub http_address: SocketAddr,
+    pub relay_address: SocketAddr,
+    pub state: Arc<AppState>,
     http_server: ServerHandle,
+    relay: Relay,
+    scheduler: JobScheduler,
 }
 
 impl Application {
     pub async fn start(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
-        let listener = TcpListener::bind(config.http_address).context("cannot listen")?;
-        let http_address = listener.local_addr()?;
         let state = Arc::new(AppState::new(config, clock)?);
-        let http_server = http::start_server(listener, state)?;
-        Ok(Self {
+        state.hasher.check_secret(&state.database).await?;
+        load_registry(&state).await?;
+
+        let http_listener = bind_listener(state.config.http_address)
+            .context("cannot listen on HEREABOUTS_HTTP_ADDRESS")?;
+        let relay_listener = bind_listener(state.config.relay_address)
+            .context("cannot listen on HEREABOUTS_RELAY_ADDRESS")?;
+        let http_address = http_listener.local_addr()?;
+        let relay_address = relay_listener.local_addr()?;
+
+        let application = Self {
             http_address,
-            http_server,
-        })
+            relay_address,
+            scheduler: jobs::start_scheduler(&state).await?,
+            relay: Relay::start(relay_listener, Arc::clone(&state)),
+            http_server: http::start_server(http_listener.into_std()?, Arc::clone(&state))?,
+            state,
+        };
+        tracing::info!(%http_address, %relay_address, "listening");
+        Ok(application)
     }
 
-    pub async fn shut_down(self) -> anyhow::Result<()> {
+    /// Lets running HTTP requests finish, so that their events are sent before the sockets close.
+    pub async fn shut_down(mut self) -> anyhow::Result<()> {
+        self.scheduler.shutdown().await?;
         self.http_server.stop(true).await;
+        self.relay.shut_down().await;
+        self.state.database.truncate_write_ahead_log().await?;
+        tracing::info!("stopped");
         Ok(())
     }
+}
+
+fn bind_listener(address: SocketAddr) -> anyhow::Result<TcpListener> {
+    let socket = if address.is_ipv4() {
+        TcpSocket::new_v4()?
+    } else {
+        TcpSocket::new_v6()?
+    };
+    socket.set_reuseaddr(true)?;
+    socket.bind(address).context(address)?;
+    Ok(socket.listen(LISTEN_BACKLOG)?)
 }

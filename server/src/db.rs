@@ -69,29 +69,14 @@ impl Database {
     }
 
     /// Runs `transaction` and commits it, or rolls it back if it returns an error.
+    ///
+    /// It is immediate, because a deferred one fails at once if another process is writing.
     pub async fn write<T: Send + 'static>(
         &self,
         transaction: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
     ) -> ApiResult<T> {
-        self.write_and_notify(transaction, |_| {}).await
-    }
-
-    /// Like [`Self::write`], and calls `notify` with the result after the commit.
-    ///
-    /// The writer lock is held until `notify` returns, so the registry and the clients see changes
-    /// in commit order. `notify` runs even if the request is cancelled during the transaction.
-    pub async fn write_and_notify<T: Send + 'static>(
-        &self,
-        transaction: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
-        notify: impl FnOnce(&T) + Send + 'static,
-    ) -> ApiResult<T> {
-        // A deferred transaction that reads first fails at once if another process is writing.
-        self.run_on_writer(|connection| {
-            connection
-                .immediate_transaction(transaction)
-                .inspect(notify)
-        })
-        .await
+        self.run_on_writer(|connection| connection.immediate_transaction(transaction))
+            .await
     }
 
     /// Empties the write-ahead log, which otherwise keeps the content of deleted rows.
@@ -102,7 +87,9 @@ impl Database {
         .await
     }
 
-    async fn run_on_writer<T: Send + 'static>(
+    /// Runs `operation` while no other write of this process runs. Once started, it runs to its
+    /// end even if the request is cancelled.
+    pub async fn run_on_writer<T: Send + 'static>(
         &self,
         operation: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
     ) -> ApiResult<T> {

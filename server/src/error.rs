@@ -168,6 +168,15 @@ impl From<JoinError> for ApiError {
     }
 }
 
+/// Fails as an invalid request with `message` unless `is_valid`.
+pub fn ensure_valid(is_valid: bool, message: &str) -> ApiResult<()> {
+    if is_valid {
+        Ok(())
+    } else {
+        Err(ApiError::InvalidRequest(message.to_owned()))
+    }
+}
+
 fn round_up_to_seconds(duration: Duration) -> u64 {
     duration.as_secs() + u64::from(duration.subsec_nanos() > 0)
 }

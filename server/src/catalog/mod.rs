@@ -13,3 +13,4 @@ pub mod routes;
 mod search;
 
 pub use error::CatalogError;
+pub use manifest::is_valid_id;

@@ -20,7 +20,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
-use crate::{catalog, invite_page};
+use crate::{auth, catalog, groups, invite_page, sharing, users};
 
 const MAX_BODY_BYTES: usize = 16 * 1024;
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
@@ -28,6 +28,10 @@ const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 fn register_routes(config: &mut ServiceConfig) {
     config
         .service(health::get_health)
+        .configure(auth::register_routes)
+        .configure(users::register_routes)
+        .configure(groups::register_routes)
+        .configure(sharing::register_routes)
         .configure(catalog::routes::register_routes)
         .configure(invite_page::register_routes);
 }

@@ -5,6 +5,13 @@ use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 
 use crate::error::ErrorBody;
+use crate::groups::models::{GroupUpdate, MemberRemoval};
+use crate::meeting_points::models::{
+    MeetingPointClearRequest, MeetingPointRemoval, MeetingPointRequest, MeetingPointUpdate,
+};
+use crate::push::Notification;
+use crate::relay::events::{Acknowledgement, ForegroundRequest};
+use crate::sharing::models::{PositionMessage, PositionRequest};
 
 #[derive(utoipa::OpenApi)]
 #[openapi(
@@ -13,7 +20,20 @@ use crate::error::ErrorBody;
         description = "The HTTP API. The schemas also include the payloads of the Socket.IO relay."
     ),
     security(("bearerToken" = [])),
-    components(schemas(ErrorBody))
+    components(schemas(
+        Acknowledgement,
+        ErrorBody,
+        ForegroundRequest,
+        GroupUpdate,
+        MeetingPointClearRequest,
+        MeetingPointRemoval,
+        MeetingPointRequest,
+        MeetingPointUpdate,
+        MemberRemoval,
+        Notification,
+        PositionMessage,
+        PositionRequest,
+    ))
 )]
 struct BaseDocument;
 

@@ -6,4 +6,6 @@ mod catalog_routes;
 mod catalog_validation;
 mod http;
 mod invite_page;
+mod positions;
+mod sign_in;
 mod support;

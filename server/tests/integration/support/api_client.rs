@@ -115,3 +115,10 @@ impl ApiResponse {
         assert_eq!(self.to_json()["code"], expected_code);
     }
 }
+
+pub fn count_status(responses: &[ApiResponse], status: u16) -> usize {
+    responses
+        .iter()
+        .filter(|response| response.status == status)
+        .count()
+}

@@ -1,0 +1,8 @@
+//! The signed-in user's own account.
+
+mod account;
+pub mod models;
+pub mod queries;
+mod routes;
+
+pub use routes::register_routes;
