@@ -56,6 +56,7 @@ export async function startSimulator() {
   document.documentElement.classList.toggle('has-insets', query.has('phone'));
   device.system.setInitialUrl(query.get('link'));
   const services = createServices(device, createDevConfig(await applyConditions()));
+  device.location.setBackgroundHandler(services.handleBackgroundFixes);
   setInterval(emitSensorReadings, SENSOR_INTERVAL_MS);
 
   return {

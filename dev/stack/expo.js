@@ -22,7 +22,7 @@ export function runExpo(args, environment) {
 
 /** Writes a production-mode export of the browser preview, whose server is its own origin. */
 export function exportPreview(outputDirectory) {
-  return runExpo(['export', DEV_DIRECTORY, '--platform', 'web', '--output-dir', outputDirectory], {
+  return runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory, DEV_DIRECTORY], {
     EXPO_PUBLIC_SERVER_URL: '',
   });
 }

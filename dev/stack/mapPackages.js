@@ -10,14 +10,18 @@ const BUILDER_PATH = path.join(ROOT_DIRECTORY, 'scripts', 'buildMap.js');
 const BUILD_INPUT_DIRECTORIES = [
   SAMPLE_MAPS_DIRECTORY,
   path.join(ROOT_DIRECTORY, 'scripts'),
-  path.join(ROOT_DIRECTORY, 'geo'),
+  path.join(ROOT_DIRECTORY, 'geo', 'fitting'),
 ];
+
+function isBuildInput(entry) {
+  return entry.isFile() && !entry.parentPath.includes('__tests__');
+}
 
 async function hashDirectories(directories) {
   const hash = createHash('sha256');
   for (const directory of directories) {
     const entries = await readdir(directory, { recursive: true, withFileTypes: true });
-    for (const entry of entries.filter((candidate) => candidate.isFile())) {
+    for (const entry of entries.filter(isBuildInput)) {
       hash.update(await readFile(path.join(entry.parentPath, entry.name)));
     }
   }

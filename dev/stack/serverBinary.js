@@ -9,7 +9,7 @@ const BINARY_NAME = 'hereabouts-server';
 const MANIFEST_ARGS = ['--manifest-path', path.join(ROOT_DIRECTORY, 'server', 'Cargo.toml')];
 
 /** Builds the server, unless DEV_SERVER_BINARY names a built one, and resolves to its path. */
-export async function buildServerBinary() {
+export async function buildServerBinary({ isRelease = false } = {}) {
   if (process.env.DEV_SERVER_BINARY) {
     return path.resolve(process.env.DEV_SERVER_BINARY);
   }
@@ -17,7 +17,16 @@ export async function buildServerBinary() {
     throw new Error('cargo is not on PATH. Install Rust from https://rustup.rs.');
   }
 
-  const buildArgs = ['build', '--locked', '--bin', BINARY_NAME, ...MANIFEST_ARGS];
+  const profile = isRelease ? 'release' : 'dev';
+  const buildArgs = [
+    'build',
+    '--locked',
+    '--profile',
+    profile,
+    '--bin',
+    BINARY_NAME,
+    ...MANIFEST_ARGS,
+  ];
   const [exitCode] = await once(spawn('cargo', buildArgs, { stdio: 'inherit' }), 'exit');
   if (exitCode !== 0) {
     throw new Error(`cargo build exited with code ${exitCode}`);
@@ -25,5 +34,5 @@ export async function buildServerBinary() {
 
   const metadataArgs = ['metadata', '--no-deps', '--format-version', '1', ...MANIFEST_ARGS];
   const metadata = JSON.parse(await runCommand('cargo', metadataArgs));
-  return path.join(metadata.target_directory, 'debug', BINARY_NAME);
+  return path.join(metadata.target_directory, isRelease ? 'release' : 'debug', BINARY_NAME);
 }

@@ -4,9 +4,12 @@ import { runCommand, stopProcess } from './processes.js';
 import { waitForUrl } from './waitForUrl.js';
 
 // These secrets are public, so they protect nothing. A deployment generates its own.
+export const TOKEN_SECRET = 'development-token-secret-0123456789abcdef';
+const PHONE_HASH_SECRET = 'development-phone-hash-secret-0123456789abcdef';
+
 const FIXED_ENVIRONMENT = {
-  HEREABOUTS_TOKEN_SECRET: 'development-token-secret-0123456789abcdef',
-  HEREABOUTS_PHONE_HASH_SECRET: 'development-phone-hash-secret-0123456789abcdef',
+  HEREABOUTS_TOKEN_SECRET: TOKEN_SECRET,
+  HEREABOUTS_PHONE_HASH_SECRET: PHONE_HASH_SECRET,
   HEREABOUTS_SMS_FROM: 'hereabouts@example.com',
   HEREABOUTS_SMS_RECIPIENT_TEMPLATE: '{digits}@sms.example.com',
   HEREABOUTS_MAX_CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
@@ -43,6 +46,7 @@ export async function createServerProcess({ binaryPath, dataDirectory, publicUrl
         await stopProcess(childProcess, signal);
       }
     },
+    getPid: () => childProcess.pid,
     importMap: (packageDirectory) =>
       runCommand(binaryPath, ['catalog', 'import', packageDirectory], environment),
     removeMap: (mapId) => runCommand(binaryPath, ['catalog', 'remove', mapId], environment),

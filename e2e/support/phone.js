@@ -1,3 +1,5 @@
+import { recordRelayEvents } from './relayEvents.js';
+
 /** Wraps a page that runs the app on a simulated phone (dev/preview/simulator.js). */
 export function createPhone({ page, url, phoneNumber }) {
   const waitForSimulator = () => page.waitForFunction(() => Boolean(window.simulator));
@@ -21,6 +23,8 @@ export function createPhone({ page, url, phoneNumber }) {
     /** For example `callDevice('system.emitUrl', url)`. */
     callDevice: (functionPath, ...args) => callSimulator(`device.${functionPath}`, ...args),
     getStoreState: (storeName) => callService(`stores.${storeName}.getState`),
+    getUserId: async () => (await callService('stores.session.getState')).user.id,
+    listRelayEvents: recordRelayEvents(page),
 
     /** Starts the app, or kills and restarts it. `link` is a URL that launches it. */
     async launchApp({ link } = {}) {
