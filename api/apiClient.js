@@ -49,7 +49,7 @@ export function createApiClient(options) {
     startSession: (groupId, endsAt) => requestGroup('PUT', groupId, '/share', { data: { endsAt } }),
     stopSession: (groupId, sessionId) =>
       requestGroup('DELETE', groupId, '/share', { params: { sessionId } }),
-    /** @param {Schemas['PositionMessage']} message */
+    /** @param {Schemas['PublishRequest']} message */
     publishPosition: (message) =>
       requestGroup('POST', message.groupId, '/positions', { data: message }),
     reportArrival: (groupId, mapId, areaId) =>

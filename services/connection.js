@@ -1,6 +1,6 @@
 import { hasShares } from '../stores/selectors.js';
 import { watchValue } from '../stores/watchValue.js';
-import { createSerialTask, logFailure } from '../utils/asyncTasks.js';
+import { logFailure } from '../utils/asyncTasks.js';
 import { hasElapsed, SECOND_MS } from '../utils/timeUnits.js';
 
 const OFFLINE_BANNER_DELAY_MS = 4 * SECOND_MS;
@@ -55,15 +55,14 @@ export function createConnectionService({ device, stores, clock, relay }) {
     }
   }
 
-  // Serial, because the server does not order the events of one socket.
-  const sendForegroundState = createSerialTask(() => {
+  function sendForegroundState() {
     const { isForeground } = stores.lifecycle.getState();
     const timeoutMs = isForeground ? FOREGROUND_ACK_TIMEOUT_MS : undefined;
     return logFailure(
       'Sending foreground:set',
       relay.sendEvent('foreground:set', { isForeground }, timeoutMs),
     );
-  });
+  }
 
   function setNetworkState({ isConnected, type }) {
     stores.connection.setState({ networkType: isConnected ? type : 'none' });

@@ -2,9 +2,12 @@ import { removeEntry, setEntry } from '../stores/entries.js';
 import { watchValue } from '../stores/watchValue.js';
 import { createSerialTask, logFailure } from '../utils/asyncTasks.js';
 import { normalizeName } from '../utils/nameRules.js';
-import { subscribeForegroundEntry } from './storeEvents.js';
+import { SECOND_MS } from '../utils/timeUnits.js';
+import { repeatWhile, subscribeForegroundEntry } from './storeEvents.js';
 
 /** @typedef {import('../api/schema').components['schemas']['Group']} Group */
+
+const LOAD_RETRY_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Keeps the user's groups equal to the server's, and carries out the changes that members make. */
 export function createGroupService({ stores, api, relay, notices, sharing }) {
@@ -133,8 +136,14 @@ export function createGroupService({ stores, api, relay, notices, sharing }) {
       return;
     }
     removeGroup(groupId);
-    if (group && !leavingGroupIds.has(groupId)) {
-      notices.showNotice({ kind: 'removed', groupId, text: `You’re no longer in ${group.name}` });
+  }
+
+  // Compares states instead of listening to the event, to cover a removal while offline too.
+  function announceRemovals({ groupsById }, previousState) {
+    for (const { id, name } of Object.values(previousState.groupsById)) {
+      if (!groupsById[id] && !leavingGroupIds.has(id) && getUserId()) {
+        notices.showNotice({ kind: 'removed', groupId: id, text: `You’re no longer in ${name}` });
+      }
     }
   }
 
@@ -146,14 +155,29 @@ export function createGroupService({ stores, api, relay, notices, sharing }) {
     }
   }
 
+  // Without a socket no retry is needed, because connecting loads the groups.
+  function isRetryRequired() {
+    return (
+      stores.groups.getState().loadStatus === 'failed' &&
+      stores.connection.getState().isRelayConnected
+    );
+  }
+
   function createSubscriptions() {
     return [
       relay.subscribeEvent('connect', refreshGroups),
       relay.subscribeEvent('group:updated', handleGroupUpdated),
       relay.subscribeEvent('member:removed', handleMemberRemoved),
+      stores.groups.subscribe(announceRemovals),
       // The response also corrects the clock offset, in case the user changed the device's clock.
       subscribeForegroundEntry(stores, refreshGroups),
       watchValue([stores.session], getUserId, refreshGroups),
+      repeatWhile(
+        [stores.groups, stores.connection],
+        isRetryRequired,
+        refreshGroups,
+        LOAD_RETRY_INTERVAL_MS,
+      ),
     ];
   }
 

@@ -63,7 +63,7 @@ export function createServices(device, config, { httpAdapter, relayTransport } =
   const sharing = createSharingService({ ...common, location, notices });
   const groups = createGroupService({ ...common, notices, sharing });
   const meetingPoints = createMeetingPointService({ ...common, groups, notices });
-  const auth = createAuthService({ ...common, sharing, createApiForToken });
+  const auth = createAuthService({ ...common, createApiForToken });
 
   const subscribers = [
     lifecycle,
@@ -93,7 +93,10 @@ export function createServices(device, config, { httpAdapter, relayTransport } =
   }
 
   async function ensureRunning() {
-    restoring ??= restoreState();
+    restoring ??= restoreState().catch((error) => {
+      restoring = null;
+      throw error;
+    });
     await restoring;
     if (!unsubscribers) {
       unsubscribers = subscribers.flatMap((service) => service.createSubscriptions());
@@ -101,7 +104,10 @@ export function createServices(device, config, { httpAdapter, relayTransport } =
     }
   }
 
-  /** Restores the stored state and connects. It never waits for the network. */
+  /**
+   * Restores the stored state and connects, without waiting for the network. Rejects when storage
+   * cannot be read, and can then be called again.
+   */
   async function start() {
     await ensureRunning();
     // Not part of `ensureRunning`: the background task can run long before a link opens the app.

@@ -3,22 +3,33 @@ import { logFailure } from '../utils/asyncTasks.js';
 // Banners show one after another, so a longer queue would announce old events.
 const MAX_NOTICE_COUNT = 5;
 
+/** Identifies what a notice is about. A newer notice replaces an older one with the same key. */
+export function getNoticeKey({ kind, groupId, userId }) {
+  return `${kind}-${userId ?? groupId}`;
+}
+
 /** Shows a notice as a banner in the foreground, and as a system notification in the background. */
 export function createNoticeService({ device, stores, relay }) {
   let lastNoticeId = 0;
 
-  async function showNotice(notice, notificationId) {
+  function showBanner(notice) {
+    lastNoticeId += 1;
+    const otherNotices = stores.notices
+      .getState()
+      .notices.filter((other) => getNoticeKey(other) !== getNoticeKey(notice));
+    const notices = [...otherNotices, { ...notice, id: String(lastNoticeId) }];
+    stores.notices.setState({ notices: notices.slice(-MAX_NOTICE_COUNT) });
+  }
+
+  async function showNotice(notice) {
     if (stores.lifecycle.getState().isForeground) {
-      lastNoticeId += 1;
-      stores.notices.setState(({ notices }) => ({
-        notices: [...notices, { ...notice, id: String(lastNoticeId) }].slice(-MAX_NOTICE_COUNT),
-      }));
+      showBanner(notice);
       return;
     }
     const { text, groupId } = notice;
     await logFailure(
       'Showing a notification',
-      device.notifications.showNotification({ id: notificationId, text, groupId }),
+      device.notifications.showNotification({ id: getNoticeKey(notice), text, groupId }),
     );
   }
 

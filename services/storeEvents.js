@@ -1,3 +1,5 @@
+import { watchValue } from '../stores/watchValue.js';
+
 /** Calls `listener` whenever the app starts in, or returns to, the foreground. */
 export function subscribeForegroundEntry(stores, listener) {
   return stores.lifecycle.subscribe((state, previousState) => {
@@ -13,5 +15,14 @@ export function subscribeNetworkAvailable(stores, listener) {
     if (state.networkType !== 'none' && state.networkType !== previousState.networkType) {
       listener();
     }
+  });
+}
+
+/** Runs `task` every `intervalMs`, from when `isRequired()` becomes true until it becomes false. */
+export function repeatWhile(sourceStores, isRequired, task, intervalMs) {
+  let timer = null;
+  return watchValue(sourceStores, isRequired, (isTimerRequired) => {
+    clearInterval(timer);
+    timer = isTimerRequired ? setInterval(task, intervalMs) : null;
   });
 }

@@ -66,24 +66,32 @@ function createStorePersistence(store, record, fields) {
   const writeCurrentData = createSerialTask(() => record.writeData(getData()));
   let lastWrite = Promise.resolve();
 
-  async function restoreStore() {
-    const data = await logFailure('Reading stored state', record.readData());
+  function restoreStore(data) {
     store.setState(pickKeys(data ?? {}, fields));
     watchValue([store], getData, () => {
       lastWrite = logFailure('Writing stored state', writeCurrentData());
     });
   }
 
-  return { restoreStore, waitForWrite: () => lastWrite };
+  return { readData: record.readData, restoreStore, waitForWrite: () => lastWrite };
 }
 
 export function createPersistence(stores, keyValueStorage) {
   const persistedStores = Object.entries(PERSISTED_FIELDS_BY_STORE_NAME).map(([name, fields]) =>
     createStorePersistence(stores[name], createStoredRecord(keyValueStorage, name), fields),
   );
+
+  /**
+   * Loads the persisted fields, and from then on writes each change to them. A read error rejects
+   * and changes nothing, because an empty state would overwrite the data that could not be read.
+   */
+  async function restoreStores() {
+    const records = await Promise.all(persistedStores.map(({ readData }) => readData()));
+    persistedStores.forEach(({ restoreStore }, index) => restoreStore(records[index]));
+  }
+
   return {
-    /** Loads the persisted fields, and from then on writes each change to them. */
-    restoreStores: () => Promise.all(persistedStores.map(({ restoreStore }) => restoreStore())),
+    restoreStores,
     waitForWrites: () => Promise.all(persistedStores.map(({ waitForWrite }) => waitForWrite())),
   };
 }

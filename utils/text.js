@@ -5,6 +5,18 @@ export { countGraphemes } from 'unicode-segmenter/grapheme';
 
 const PUNCTUATION_OR_FORMAT_CHARACTER = /^[\p{P}\p{Cf}]$/u;
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+// Latin letters that Unicode does not decompose, spelled as the server's search spells them.
+const ASCII_SPELLINGS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ł: 'l',
+  ı: 'i',
+};
 
 function splitWords(text) {
   return text.trim().split(/\s+/);
@@ -33,5 +45,6 @@ export function getFirstName(name) {
 /** Removes case, accents and repeated whitespace, so that "zurich" matches "Zürich". */
 export function normalizeSearchText(text) {
   const foldedText = text.normalize('NFKD').replace(COMBINING_DIACRITICS, '').toLowerCase();
-  return splitWords(foldedText).join(' ');
+  const letters = [...foldedText].map((letter) => ASCII_SPELLINGS[letter] ?? letter);
+  return splitWords(letters.join('')).join(' ');
 }

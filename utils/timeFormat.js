@@ -1,3 +1,4 @@
+import { formatCount } from './countFormat.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './timeUnits.js';
 
 const MAX_CURRENT_AGE_MS = 30 * SECOND_MS;
@@ -10,10 +11,6 @@ function padTwoDigits(value) {
 
 function getStartOfDayMs(timeMs) {
   return new Date(timeMs).setHours(0, 0, 0, 0);
-}
-
-function formatCount(count, unit) {
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
 }
 
 /** Formats the local time of day as "18:05" or "6:05 PM". */
@@ -30,10 +27,11 @@ export function formatClockTime(timeMs, uses24HourClock) {
 /** Formats an age as "now", "4 min ago", "15:04", "Yesterday 15:04", "Mon 15:04" or "3 Jan 15:04". */
 export function formatAge(timestampMs, nowMs, uses24HourClock) {
   const ageMs = nowMs - timestampMs;
-  if (ageMs < MAX_CURRENT_AGE_MS) {
+  // A time well in the future means that the clock was set back, so the true age is unknown.
+  if (Math.abs(ageMs) < MAX_CURRENT_AGE_MS) {
     return 'now';
   }
-  if (ageMs < HOUR_MS) {
+  if (ageMs > 0 && ageMs < HOUR_MS) {
     return `${Math.max(1, Math.floor(ageMs / MINUTE_MS))} min ago`;
   }
 

@@ -8,7 +8,7 @@ import { createSignOutQueue } from './signOutQueue.js';
 
 /** Signs the user in and out, and keeps their account current. */
 export function createAuthService(dependencies) {
-  const { device, stores, persistence, api, relay, sharing } = dependencies;
+  const { device, stores, persistence, api, relay } = dependencies;
   const credentials = createCredentialService(dependencies);
   const signOutQueue = createSignOutQueue(dependencies);
   let isPushTokenRegistered = false;
@@ -56,11 +56,8 @@ export function createAuthService(dependencies) {
 
   async function signOut() {
     const { token } = stores.credentials.getState();
-    const userId = stores.session.getState().user?.id;
-    const stopsByGroupId = sharing.stopAllShares();
     if (token) {
-      const queueing = signOutQueue.addSignOut({ token, userId, stopsByGroupId });
-      await logFailure('Storing a sign-out', queueing);
+      await logFailure('Storing a sign-out', signOutQueue.addToken(token));
     }
     await clearAccountData();
     await signOutQueue.sendSignOuts();

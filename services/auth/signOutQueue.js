@@ -1,40 +1,27 @@
 import { createStoredRecord } from '../../stores/persistence.js';
 import { isRefusal } from '../../utils/appError.js';
 import { createSerialTask, logFailure } from '../../utils/asyncTasks.js';
-import { sendStop } from '../sharing/sendStop.js';
 
 /**
- * @typedef {object} SignOut
- * @property {string} token
- * @property {string} userId
- * @property {Record<string, import('../../stores/index.js').PendingStop>} stopsByGroupId
- */
-
-/**
- * Completes sign-outs on the server: stops the device's share sessions, then revokes its token.
- * A sign-out made offline waits in secure storage until the server can be reached.
+ * Sends sign-outs to the server, which revokes the token and stops the shares that it started.
+ * After a sign-out made offline, the token waits in secure storage until the server is reached.
  */
 export function createSignOutQueue({ device, createApiForToken }) {
-  const record = createStoredRecord(device.secureStorage, 'signOuts');
-  const readSignOuts = async () => (await record.readData()) ?? [];
+  const record = createStoredRecord(device.secureStorage, 'signedOutTokens');
+  const readTokens = async () => (await record.readData()) ?? [];
 
-  /** @param {SignOut} signOut */
-  async function addSignOut(signOut) {
-    await record.writeData([...(await readSignOuts()), signOut]);
+  async function addToken(token) {
+    await record.writeData([...(await readTokens()), token]);
   }
 
-  async function removeSignOut({ token }) {
-    const signOuts = (await readSignOuts()).filter((signOut) => signOut.token !== token);
-    await (signOuts.length > 0 ? record.writeData(signOuts) : record.removeData());
+  async function removeToken(revokedToken) {
+    const tokens = (await readTokens()).filter((token) => token !== revokedToken);
+    await (tokens.length > 0 ? record.writeData(tokens) : record.removeData());
   }
 
-  async function sendSignOut({ token, userId, stopsByGroupId }) {
-    const api = createApiForToken(token);
-    for (const [groupId, stop] of Object.entries(stopsByGroupId)) {
-      await sendStop(api, { userId, groupId, ...stop });
-    }
+  async function revokeToken(token) {
     try {
-      await api.signOut();
+      await createApiForToken(token).signOut();
     } catch (error) {
       if (!isRefusal(error)) {
         throw error;
@@ -42,12 +29,12 @@ export function createSignOutQueue({ device, createApiForToken }) {
     }
   }
 
-  const sendAllSignOuts = createSerialTask(async () => {
-    for (const signOut of await readSignOuts()) {
-      await sendSignOut(signOut);
-      await removeSignOut(signOut);
+  const revokeAllTokens = createSerialTask(async () => {
+    for (const token of await readTokens()) {
+      await revokeToken(token);
+      await removeToken(token);
     }
   });
 
-  return { addSignOut, sendSignOuts: () => logFailure('Sending a sign-out', sendAllSignOuts()) };
+  return { addToken, sendSignOuts: () => logFailure('Sending a sign-out', revokeAllTokens()) };
 }

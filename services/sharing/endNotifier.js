@@ -1,18 +1,31 @@
 import { logFailure } from '../../utils/asyncTasks.js';
+import { getNoticeKey } from '../notices.js';
 import { isShareExpired } from './sharingRules.js';
 
-const getNotificationId = (groupId) => `share-ended-${groupId}`;
+const PHRASES_BY_REASON = { ended: 'ended', replaced: 'moved to your other device' };
+
+const getNotificationId = (groupId) => getNoticeKey({ kind: 'shareEnded', groupId });
 
 /** Tells the user exactly once that a share has ended, even if the app was killed before. */
 export function createEndNotifier({ device, stores, clock, notices }) {
-  function getNoticeText(groupId) {
+  let lastScheduleChange = Promise.resolve();
+
+  // Changes run in call order, or a quick Stop could be overtaken by the scheduling before it.
+  function changeSchedule(applyChange) {
+    lastScheduleChange = logFailure(
+      'Scheduling the end notification',
+      lastScheduleChange.then(applyChange),
+    );
+    return lastScheduleChange;
+  }
+
+  function getNoticeText(groupId, reason) {
     const groupName = stores.groups.getState().groupsById[groupId]?.name ?? 'your group';
-    return `Sharing with ${groupName} ended`;
+    return `Sharing with ${groupName} ${PHRASES_BY_REASON[reason]}`;
   }
 
   function cancelEndNotice(groupId) {
-    return logFailure(
-      'Cancelling the end notification',
+    return changeSchedule(() =>
       device.notifications.cancelNotification(getNotificationId(groupId)),
     );
   }
@@ -21,15 +34,13 @@ export function createEndNotifier({ device, stores, clock, notices }) {
     if (endsAtMs === null) {
       return cancelEndNotice(groupId);
     }
-    return logFailure(
-      'Scheduling the end notification',
-      device.notifications.scheduleNotification({
-        id: getNotificationId(groupId),
-        text: getNoticeText(groupId),
-        groupId,
-        triggerAtMs: clock.toDeviceTimeMs(endsAtMs),
-      }),
-    );
+    const notification = {
+      id: getNotificationId(groupId),
+      text: getNoticeText(groupId, 'ended'),
+      groupId,
+      triggerAtMs: clock.toDeviceTimeMs(endsAtMs),
+    };
+    return changeSchedule(() => device.notifications.scheduleNotification(notification));
   }
 
   // The system hides a notification that is due in the foreground, and can deliver one late.
@@ -47,11 +58,11 @@ export function createEndNotifier({ device, stores, clock, notices }) {
     return isScheduled === false;
   }
 
-  async function announceEnd(groupId, share) {
-    const notice = { kind: 'shareEnded', groupId, text: getNoticeText(groupId) };
+  async function announceEnd(groupId, share, reason) {
+    const notice = { kind: 'shareEnded', groupId, text: getNoticeText(groupId, reason) };
     if (!(await wasShownBySystem(groupId, share))) {
       await cancelEndNotice(groupId);
-      await notices.showNotice(notice, getNotificationId(groupId));
+      await notices.showNotice(notice);
     }
   }
 

@@ -1,8 +1,7 @@
 import { hasShares } from '../../stores/selectors.js';
-import { watchValue } from '../../stores/watchValue.js';
 import { AppError } from '../../utils/appError.js';
 import { hasElapsed, SECOND_MS } from '../../utils/timeUnits.js';
-import { subscribeNetworkAvailable } from '../storeEvents.js';
+import { repeatWhile, subscribeNetworkAvailable } from '../storeEvents.js';
 import { createArrivalReporter } from './arrivalReporter.js';
 import { createLocalShares } from './localShares.js';
 import { createPositionPublisher } from './positionPublisher.js';
@@ -19,7 +18,6 @@ export function createSharingService(dependencies) {
   const syncSessions = createSessionSync({ ...dependencies, shares });
   const publisher = createPositionPublisher({ ...dependencies, shares });
   const arrivalReporter = createArrivalReporter({ ...dependencies, shares });
-  let checkTimer = null;
   let polledAtMs = -Infinity;
 
   const getShareOptions = (nowMs) => listShareOptions(nowMs, config.extraShareDurations);
@@ -75,22 +73,11 @@ export function createSharingService(dependencies) {
     await Promise.all([cancelling, persistence.waitForWrites(), location.updateSubscription()]);
   }
 
-  /** Stops sending to every group, and returns the stops that the server still has to be told. */
-  function stopAllShares() {
-    shares.listShares().forEach(([groupId]) => shares.stopShare(groupId));
-    return stores.sharing.getState().pendingStopsByGroupId;
-  }
-
   function isTimerRequired() {
     const { isRunning, isForeground } = stores.lifecycle.getState();
     const state = stores.sharing.getState();
     const hasPendingStops = Object.keys(state.pendingStopsByGroupId).length > 0;
     return (isRunning && hasShares(state)) || (isForeground && hasPendingStops);
-  }
-
-  function setTimerRunning(isRunning) {
-    clearInterval(checkTimer);
-    checkTimer = isRunning ? setInterval(checkShares, CHECK_INTERVAL_MS) : null;
   }
 
   function createSubscriptions() {
@@ -100,7 +87,12 @@ export function createSharingService(dependencies) {
       relay.subscribeEvent('connect', syncSessions),
       subscribeNetworkAvailable(stores, syncSessions),
       stores.lifecycle.subscribe(({ isRunning }) => isRunning && checkShares()),
-      watchValue([stores.lifecycle, stores.sharing], isTimerRequired, setTimerRunning),
+      repeatWhile(
+        [stores.lifecycle, stores.sharing],
+        isTimerRequired,
+        checkShares,
+        CHECK_INTERVAL_MS,
+      ),
     ];
   }
 
@@ -110,6 +102,5 @@ export function createSharingService(dependencies) {
     getShareOptions,
     startSharing,
     stopSharing,
-    stopAllShares,
   };
 }

@@ -3,14 +3,16 @@ import { selectMember } from '../../stores/selectors.js';
 import { createEndNotifier } from './endNotifier.js';
 import { getShareStatus, isShareExpired } from './sharingRules.js';
 
-/** Whether the server's `session` shows that `share` was ended, or replaced by another device. */
-function isEndedByServer(share, session) {
+/** Returns why the server's latest `session` ends `share`, or null when it does not. */
+function findEndReason(share, session) {
   if (!session || share.sessionId === null) {
-    return false;
+    return null;
   }
-  return session.id === share.sessionId
-    ? session.state !== 'active'
-    : Date.parse(session.startedAt) > share.sessionStartedAtMs;
+  const isNewerSession = Date.parse(session.startedAt) > share.sessionStartedAtMs;
+  if (session.state === 'active') {
+    return isNewerSession ? 'replaced' : null;
+  }
+  return isNewerSession || session.id === share.sessionId ? 'ended' : null;
 }
 
 /**
@@ -89,14 +91,14 @@ export function createLocalShares(dependencies) {
   }
 
   /** Ends a share that the user did not stop, and tells them. */
-  function endShare(groupId) {
+  function endShare(groupId, reason = 'ended') {
     const share = getShare(groupId);
     // The server may still hold the longer session that this share was meant to replace.
     if (share.sessionId === null) {
       queueStop(groupId, null);
     }
     removeShare(groupId);
-    return endNotifier.announceEnd(groupId, share);
+    return endNotifier.announceEnd(groupId, share, reason);
   }
 
   function endExpiredShares() {
@@ -110,20 +112,27 @@ export function createLocalShares(dependencies) {
     const userId = stores.session.getState().user?.id;
     for (const [groupId, share] of listShares()) {
       const group = groupsById[groupId];
+      const endReason = findEndReason(share, selectMember(group, userId)?.shareSession);
       if (!group) {
         removeShare(groupId);
         endNotifier.cancelEndNotice(groupId);
-      } else if (isEndedByServer(share, selectMember(group, userId)?.shareSession)) {
-        endShare(groupId);
+      } else if (endReason) {
+        endShare(groupId, endReason);
       } else if (group.name !== previousState.groupsById[groupId]?.name) {
         endNotifier.scheduleEndNotice(groupId, share);
       }
     }
   }
 
+  // Notifications are scheduled in device time.
+  function handleClockOffsetChange() {
+    listShares().forEach(([groupId, share]) => endNotifier.scheduleEndNotice(groupId, share));
+  }
+
   function createSubscriptions() {
     return [
       stores.groups.subscribe(handleGroupsChange),
+      stores.clock.subscribe(handleClockOffsetChange),
       stores.connection.subscribe(updateStatuses),
       stores.location.subscribe(updateStatuses),
     ];

@@ -1,13 +1,19 @@
+import { isConnectionError } from '../../utils/appError.js';
 import { logFailure } from '../../utils/asyncTasks.js';
 import { getMapContext } from './mapContext.js';
 import { isAnswerDue, isFixAccepted, isMessageDue } from './sharingRules.js';
 
 const SHARE_ENDING_CODES = ['share_session_inactive', 'not_found', 'forbidden'];
 
-/** Sends the latest fix to each group at the sending rate. Nothing is ever queued. */
+/**
+ * Sends the latest fix to each group at the sending rate: over the relay or, in the background
+ * without a socket, over HTTP. Nothing is ever queued.
+ */
 export function createPositionPublisher({ stores, clock, api, relay, shares }) {
   const historiesByGroupId = new Map();
   let latestFix = null;
+
+  const isForeground = () => stores.lifecycle.getState().isForeground;
 
   function getHistory(groupId, sessionId) {
     if (historiesByGroupId.get(groupId)?.sessionId !== sessionId) {
@@ -30,14 +36,22 @@ export function createPositionPublisher({ stores, clock, api, relay, shares }) {
     return { groupId, sessionId, lat, lon, accuracyM, floorLevel, mapId, ts };
   }
 
-  function chooseTransport() {
-    if (stores.connection.getState().isRelayConnected) {
-      return (message) => relay.sendEvent('publish', message);
+  async function sendMessage(message) {
+    try {
+      await relay.sendEvent('publish', message);
+    } catch (error) {
+      // The share can end while the acknowledgement is awaited.
+      const isActive = shares
+        .listActiveShares()
+        .some(([, { sessionId }]) => sessionId === message.sessionId);
+      if (!isConnectionError(error) || isForeground() || !isActive) {
+        throw error;
+      }
+      await api.publishPosition(message);
     }
-    return stores.lifecycle.getState().isForeground ? null : api.publishPosition;
   }
 
-  async function publishIfDue(groupId, { sessionId }, sendMessage) {
+  async function publishIfDue(groupId, { sessionId }) {
     const nowMs = clock.getTimeMs();
     const history = getHistory(groupId, sessionId);
     const message = createMessage(groupId, sessionId);
@@ -62,8 +76,8 @@ export function createPositionPublisher({ stores, clock, api, relay, shares }) {
   }
 
   async function publishDuePositions() {
-    const sendMessage = chooseTransport();
-    if (!latestFix || !sendMessage || stores.location.getState().problem) {
+    const hasTransport = stores.connection.getState().isRelayConnected || !isForeground();
+    if (!latestFix || !hasTransport || stores.location.getState().problem) {
       return;
     }
     await Promise.all(
@@ -71,7 +85,7 @@ export function createPositionPublisher({ stores, clock, api, relay, shares }) {
         .listActiveShares()
         .filter(([, share]) => isFixAccepted(latestFix, share))
         .map(([groupId, share]) =>
-          logFailure('Publishing a position', publishIfDue(groupId, share, sendMessage)),
+          logFailure('Publishing a position', publishIfDue(groupId, share)),
         ),
     );
   }

@@ -47,7 +47,8 @@ export function createSessionSync({ stores, api, shares }) {
   }
 
   return createSerialTask(async () => {
-    if (stores.connection.getState().networkType === 'none') {
+    const { isRunning } = stores.lifecycle.getState();
+    if (!isRunning || stores.connection.getState().networkType === 'none') {
       return;
     }
     await shares.endExpiredShares();
