@@ -38,9 +38,10 @@ async fn expire_share_sessions(state: Arc<AppState>) -> ApiResult<()> {
     sharing::sessions::expire_sessions(&state).await
 }
 
-/// Removes expired rate-limit state, sign-in codes and auth sessions.
+/// Removes expired rate-limit state, arrivals, sign-in codes and auth sessions.
 pub async fn purge_expired_data(state: Arc<AppState>) -> ApiResult<()> {
     state.rate_limits.purge_expired(state.clock.now());
+    state.recent_arrivals.purge_expired(state.clock.now());
     auth::sign_in::purge_expired_codes(&state).await?;
     auth::sessions::purge_expired_sessions(&state).await?;
     state.database.truncate_write_ahead_log().await

@@ -11,6 +11,7 @@ use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async_with_conf
 const RECEIVE_TIMEOUT: Duration = Duration::from_secs(30);
 
 // The packet prefixes of Engine.IO 4 and Socket.IO 5.
+const CLOSE: &str = "1";
 const PING: &str = "2";
 const PONG: &str = "3";
 const CONNECT: &str = "40";
@@ -71,6 +72,11 @@ impl RelayClient {
         );
     }
 
+    pub async fn set_foreground(&mut self, is_foreground: bool) {
+        self.emit_expecting_ok("foreground:set", json!({ "isForeground": is_foreground }))
+            .await;
+    }
+
     /// Emits the events in one write, and returns their acknowledgements in order of arrival.
     pub async fn emit_batch(&mut self, events: Vec<(&str, Value)>) -> Vec<Value> {
         for event in &events {
@@ -123,13 +129,18 @@ impl RelayClient {
             .collect()
     }
 
-    /// Returns the packets that arrived before the server closed the connection.
+    /// Panics unless the server closes the connection. Returns the packets that arrived before.
     pub async fn wait_until_closed(&mut self) -> Vec<String> {
         let mut packets = Vec::new();
         while let Some(packet) = self.receive_packet().await {
             packets.push(packet);
         }
         packets
+    }
+
+    pub async fn close(mut self) {
+        self.send_packet(CLOSE).await;
+        self.wait_until_closed().await;
     }
 
     pub async fn send_packet(&mut self, packet: impl Into<Message>) {

@@ -2,17 +2,12 @@ use std::fs::{self, File};
 use std::net::SocketAddr;
 use std::path::Path;
 use std::process::ExitStatus;
-use std::time::Duration;
 
 use tempfile::NamedTempFile;
 use tokio::process::{Child, Command};
-use tokio::time::{sleep, timeout};
 
 use super::test_app::build_variables;
-use super::{ApiClient, FakeSmtpServer, TestUser};
-
-const LOG_TIMEOUT: Duration = Duration::from_secs(60);
-const POLL_INTERVAL: Duration = Duration::from_millis(20);
+use super::{ApiClient, FakeSmtpServer, TestUser, wait_until};
 
 /// The `serve` command as a child process, for tests of signals, logs and resource limits.
 pub struct ServerProcess {
@@ -61,10 +56,13 @@ impl ServerProcess {
             .spawn()
             .unwrap();
 
-        let (http_address, relay_address) =
-            timeout(LOG_TIMEOUT, wait_for_addresses(&mut child, log_file.path()))
-                .await
-                .unwrap()?;
+        let read_log = || fs::read_to_string(&log_file).unwrap();
+        wait_until(|| find_addresses(&read_log()).is_some() || child.try_wait().unwrap().is_some())
+            .await;
+        let Some((http_address, relay_address)) = find_addresses(&read_log()) else {
+            assert!(!child.wait().await.unwrap().success());
+            return Err(read_log());
+        };
         Ok(Self {
             client: ApiClient::new(http_address),
             relay_address,
@@ -108,35 +106,13 @@ impl ServerProcess {
     pub fn read_log(&self) -> String {
         fs::read_to_string(&self.log_file).unwrap()
     }
-
-    pub async fn wait_for_log_text(&self, text: &str) {
-        let polling = async {
-            while !self.read_log().contains(text) {
-                sleep(POLL_INTERVAL).await;
-            }
-        };
-        timeout(LOG_TIMEOUT, polling).await.unwrap();
-    }
 }
 
-async fn wait_for_addresses(
-    child: &mut Child,
-    log_path: &Path,
-) -> Result<(SocketAddr, SocketAddr), String> {
-    loop {
-        let exit_status = child.try_wait().unwrap();
-        let log = fs::read_to_string(log_path).unwrap();
-        if let Some(exit_status) = exit_status {
-            assert!(!exit_status.success());
-            return Err(log);
-        }
-        let find_address = |prefix| {
-            log.split_whitespace()
-                .find_map(|word| word.strip_prefix(prefix)?.parse().ok())
-        };
-        if let Some(addresses) = find_address("http_address=").zip(find_address("relay_address=")) {
-            return Ok(addresses);
-        }
-        sleep(POLL_INTERVAL).await;
-    }
+/// Returns the HTTP and relay addresses from the "listening" line.
+fn find_addresses(log: &str) -> Option<(SocketAddr, SocketAddr)> {
+    let find_address = |prefix| {
+        log.split_whitespace()
+            .find_map(|word| word.strip_prefix(prefix)?.parse().ok())
+    };
+    find_address("http_address=").zip(find_address("relay_address="))
 }

@@ -7,6 +7,7 @@ use std::thread::{self, JoinHandle};
 use hereabouts_server::application::{Application, build_runtime};
 use hereabouts_server::auth::sign_in::create_session;
 use hereabouts_server::config::{Config, Environment};
+use hereabouts_server::jobs::purge_expired_data;
 use hereabouts_server::state::AppState;
 use tempfile::TempDir;
 use tokio::sync::oneshot;
@@ -68,6 +69,10 @@ impl TestApp {
             shutdown_token,
             server_thread: Some(server_thread),
         }
+    }
+
+    pub async fn run_purge_job(&self) {
+        purge_expired_data(Arc::clone(&self.state)).await.unwrap();
     }
 
     /// Signs in through the API. Signing in again with the same number adds a second device.

@@ -79,6 +79,15 @@ impl TestUser {
         self.client.delete(&group.build_member_path(member)).await
     }
 
+    pub async fn set_arrivals_on(&self, group: &TestGroup, arrivals_on: bool) -> ApiResponse {
+        self.client
+            .patch(
+                &group.build_member_path(self),
+                json!({ "arrivalsOn": arrivals_on }),
+            )
+            .await
+    }
+
     /// Returns the share session.
     pub async fn start_sharing(&self, group: &TestGroup, ends_at: Option<Timestamp>) -> Value {
         self.client

@@ -1,0 +1,174 @@
+use std::fs;
+use std::path::Path;
+use std::time::Duration;
+
+use diesel::{QueryDsl, RunQueryDsl};
+use hereabouts_server::db::open_connection;
+use hereabouts_server::schema::{auth_sessions, sign_in_codes, users};
+use serde_json::json;
+use tempfile::tempdir;
+
+use crate::support::{
+    MapPackage, ProcessOptions, ServerProcess, SmtpBehavior, TestApp, merge_fields,
+};
+
+const PHONE_NUMBER: &str = "+12025550100";
+
+/// Concatenates every file under `directory`.
+fn read_all_files(directory: &Path) -> Vec<u8> {
+    let paths = fs::read_dir(directory)
+        .unwrap()
+        .map(|entry| entry.unwrap().path());
+    paths
+        .flat_map(|path| {
+            if path.is_dir() {
+                read_all_files(&path)
+            } else {
+                fs::read(path).unwrap()
+            }
+        })
+        .collect()
+}
+
+fn contains_bytes(content: &[u8], pattern: impl AsRef<[u8]>) -> bool {
+    content
+        .windows(pattern.as_ref().len())
+        .any(|window| window == pattern.as_ref())
+}
+
+#[tokio::test]
+async fn no_position_number_code_or_token_is_stored_or_logged() {
+    let data_directory = tempdir().unwrap();
+    MapPackage::new("festival").import_into(&data_directory);
+    let options = ProcessOptions {
+        variables: &[("LOG_LEVEL", "trace")],
+        shell_setup: "export RUST_LOG=trace",
+    };
+    let server = ServerProcess::try_start(&data_directory, options)
+        .await
+        .unwrap();
+    let friend = server.sign_in("+12025550101", "Ben").await;
+    let sender = server.sign_in(PHONE_NUMBER, "Ana").await;
+    let code = server.smtp_server.get_latest_code();
+    let group = sender.create_group().await;
+    friend
+        .join_group(&group.invite_code)
+        .await
+        .assert_status(200);
+    sender.start_sharing(&group, None).await;
+    let mut friend_socket = friend.connect().await;
+    let mut sender_socket = sender.connect().await;
+
+    let position = group.build_position();
+    for payload in [
+        position.clone(),
+        merge_fields(
+            position.clone(),
+            json!({ "lat": position["lat"].to_string() }),
+        ),
+    ] {
+        sender_socket.emit("publish", payload.clone()).await;
+        sender
+            .client
+            .post(&group.build_path("positions"), payload)
+            .await;
+    }
+    assert_eq!(friend_socket.drain_events("position").await.len(), 2);
+    server
+        .smtp_server
+        .set_behavior(SmtpBehavior::RejectRecipient);
+    server
+        .client
+        .post("/auth/request-code", json!({ "phoneNumber": PHONE_NUMBER }))
+        .await
+        .assert_status(503);
+
+    // The timestamp that starts each line could contain the code by chance.
+    let log: String = server
+        .read_log()
+        .lines()
+        .map(|line| line.split_once(' ').unwrap().1)
+        .collect();
+    assert!(
+        log.contains("/groups/{id}/positions"),
+        "the log is not verbose: {log}"
+    );
+    let content = [read_all_files(data_directory.path()), log.into_bytes()].concat();
+    for secret in [&PHONE_NUMBER[2..], &code, &sender.token] {
+        assert!(!contains_bytes(&content, secret), "found {secret}");
+    }
+    for coordinate in ["lat", "lon"].map(|field| position[field].as_f64().unwrap()) {
+        assert!(
+            !contains_bytes(&content, &coordinate.to_string()[..8]),
+            "found {coordinate}"
+        );
+        assert!(
+            !contains_bytes(&content, coordinate.to_be_bytes()),
+            "found {coordinate} as a double"
+        );
+    }
+}
+
+#[tokio::test]
+async fn deleted_account_is_in_no_file() {
+    let data_directory = tempdir().unwrap();
+    let server = ServerProcess::start(&data_directory).await;
+    let user = server.sign_in(PHONE_NUMBER, "Previous display name").await;
+    let phone_hash: String = users::table
+        .select(users::phone_hash)
+        .first(&mut open_connection(data_directory.path()).unwrap())
+        .unwrap();
+    user.client
+        .patch(
+            "/me",
+            json!({ "displayName": "Current name", "pushToken": "device-token" }),
+        )
+        .await
+        .assert_status(200);
+    let group = user.create_group().await;
+    user.start_sharing(&group, None).await;
+    server
+        .sign_in("+12025550101", "Remaining member")
+        .await
+        .join_group(&group.invite_code)
+        .await
+        .assert_status(200);
+
+    user.client.delete("/me").await.assert_status(204);
+
+    let content = read_all_files(data_directory.path());
+    assert!(contains_bytes(&content, "Remaining member"));
+    for text in [
+        "Previous display name",
+        "Current name",
+        "device-token",
+        &phone_hash,
+        &user.id,
+    ] {
+        assert!(!contains_bytes(&content, text), "found {text}");
+    }
+}
+
+#[tokio::test]
+async fn purge_deletes_expired_codes_and_auth_sessions() {
+    let app = TestApp::start().await;
+    app.create_user("Ana").await;
+    app.client
+        .post("/auth/request-code", json!({ "phoneNumber": PHONE_NUMBER }))
+        .await
+        .assert_status(204);
+    let connection = &mut open_connection(app.data_directory.path()).unwrap();
+
+    for (elapsed_time, expected_counts) in [
+        (Duration::ZERO, (1, 1)),
+        (Duration::from_mins(10), (0, 1)),
+        (Duration::from_hours(90 * 24), (0, 0)),
+    ] {
+        app.clock.advance(elapsed_time);
+        app.run_purge_job().await;
+
+        let code_count: i64 = sign_in_codes::table.count().get_result(connection).unwrap();
+        let session_count: i64 = auth_sessions::table.count().get_result(connection).unwrap();
+        assert_eq!((code_count, session_count), expected_counts);
+    }
+}
