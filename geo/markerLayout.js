@@ -1,7 +1,7 @@
-import { edgeArrowSizes, markerSizes } from '../styles/markers.js';
-import { clusterMarkers, getDiscRowRect, mergeClusters } from './clusters.js';
-import { isMarkerInView, placeEdgeArrow } from './edgeArrows.js';
-import { areRectsOverlapping, createCenteredRect } from './rects.js';
+import { markerSizes } from '../styles/markers.js';
+import { clusterArrows, clusterMarkers, getDiscRowRect } from './clusters.js';
+import { isMarkerInView } from './edgeArrows.js';
+import { createCenteredRect, isOverlappingAny } from './rects.js';
 import { toScreenPoint } from './viewport.js';
 
 /**
@@ -10,6 +10,7 @@ import { toScreenPoint } from './viewport.js';
  * @property {string} id
  * @property {import('./rects.js').Point} point In image pixels.
  * @property {boolean} isOnMap False beyond the image and its margin.
+ * @property {boolean} [isOwn] On the map the user is a dot, which joins no cluster.
  * @property {number} labelWidth An estimate, in points.
  *
  * @typedef {'below' | 'above' | 'hidden'} LabelPlacement
@@ -31,37 +32,19 @@ function getLabelRect({ screenPoint, items }, placement) {
   return createCenteredRect({ x: screenPoint.x, y }, width, labelHeight);
 }
 
-/** Puts each label below its tip, or else above its head, where it covers no disc or label. */
-function placeLabels(clusters) {
-  const occupiedRects = clusters.map(getDiscRowRect);
+/** Puts each label below its tip, or else above its head, where it covers nothing else. */
+function placeLabels(clusters, reservedRects) {
+  const occupiedRects = [...reservedRects, ...clusters.map(getDiscRowRect)];
   return clusters.map((cluster) => {
     for (const placement of ['below', 'above']) {
       const labelRect = getLabelRect(cluster, placement);
-      if (!occupiedRects.some((rect) => areRectsOverlapping(rect, labelRect))) {
+      if (!isOverlappingAny(labelRect, occupiedRects)) {
         occupiedRects.push(labelRect);
         return placement;
       }
     }
     return 'hidden';
   });
-}
-
-function areArrowsColliding(arrowA, arrowB) {
-  return (
-    Math.abs(arrowA.screenPoint.x - arrowB.screenPoint.x) < edgeArrowSizes.width &&
-    Math.abs(arrowA.screenPoint.y - arrowB.screenPoint.y) < edgeArrowSizes.height
-  );
-}
-
-function layOutArrows(clusters, region) {
-  const arrows = clusters.map(({ screenPoint, items }) => {
-    const { center, side } = placeEdgeArrow(screenPoint, region);
-    return { screenPoint: center, side, items };
-  });
-  return mergeClusters(arrows, areArrowsColliding).map((arrow) => ({
-    itemIds: getItemIds(arrow),
-    side: arrow.side,
-  }));
 }
 
 /**
@@ -77,20 +60,34 @@ function layOutArrows(clusters, region) {
  * }}
  */
 export function layOutMarkers(items, viewport, region) {
-  const createCluster = (item) => ({
-    screenPoint: toScreenPoint(item.point, viewport),
-    items: [item],
-  });
-  const clusters = clusterMarkers(items.filter((item) => item.isOnMap).map(createCluster));
-  const labelPlacements = placeLabels(clusters);
-  const markers = clusters.map((cluster, index) => ({
-    itemIds: getItemIds(cluster),
-    isInView: isMarkerInView(cluster.screenPoint, region),
-    labelPlacement: labelPlacements[index],
-  }));
+  const listClusters = (predicate) =>
+    items
+      .filter(predicate)
+      .map((item) => ({ screenPoint: toScreenPoint(item.point, viewport), items: [item] }));
+
+  const clusters = clusterMarkers(listClusters((item) => item.isOnMap && !item.isOwn));
+  const visibleClusters = clusters.filter(({ screenPoint }) => isMarkerInView(screenPoint, region));
   const unseenClusters = [
-    ...clusters.filter((_cluster, index) => !markers[index].isInView),
-    ...items.filter((item) => !item.isOnMap).map(createCluster),
+    ...clusters.filter((cluster) => !visibleClusters.includes(cluster)),
+    ...listClusters((item) => !item.isOnMap),
   ];
-  return { markers, arrows: layOutArrows(unseenClusters, region) };
+  const arrows = clusterArrows(unseenClusters, region, visibleClusters.map(getDiscRowRect));
+
+  const { ownDotDiameter } = markerSizes;
+  const ownDotRects = listClusters((item) => item.isOnMap && item.isOwn).map(({ screenPoint }) =>
+    createCenteredRect(screenPoint, ownDotDiameter, ownDotDiameter),
+  );
+  const placements = placeLabels(visibleClusters, [
+    ...ownDotRects,
+    ...arrows.map((arrow) => arrow.rect),
+  ]);
+
+  return {
+    markers: clusters.map((cluster) => ({
+      itemIds: getItemIds(cluster),
+      isInView: visibleClusters.includes(cluster),
+      labelPlacement: placements[visibleClusters.indexOf(cluster)] ?? 'below',
+    })),
+    arrows: arrows.map((arrow) => ({ itemIds: getItemIds(arrow), side: arrow.side })),
+  };
 }

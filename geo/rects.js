@@ -42,6 +42,10 @@ export function areRectsOverlapping(rectA, rectB) {
   );
 }
 
+export function isOverlappingAny(rect, otherRects) {
+  return otherRects.some((otherRect) => areRectsOverlapping(rect, otherRect));
+}
+
 /** @param {Point[]} points At least one. */
 export function getBoundingRect(points) {
   const xValues = points.map((point) => point.x);

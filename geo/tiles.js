@@ -1,4 +1,4 @@
-import { areRectsOverlapping } from './rects.js';
+import { isOverlappingAny } from './rects.js';
 import { getLevelSize } from './tilePyramid.js';
 import { getVisibleImageRect } from './viewport.js';
 
@@ -84,9 +84,6 @@ export function listFallbackTiles(floor, visibleTiles, loadedTiles) {
   const pendingRects = pendingTiles.map((tile) => getTileRect(floor, tile));
   return loadedTiles
     .filter((tile) => tile.level !== pendingTiles[0].level)
-    .filter((tile) => {
-      const tileRect = getTileRect(floor, tile);
-      return pendingRects.some((pendingRect) => areRectsOverlapping(pendingRect, tileRect));
-    })
+    .filter((tile) => isOverlappingAny(getTileRect(floor, tile), pendingRects))
     .slice(0, getMaxTileCount(floor) - visibleTiles.length);
 }

@@ -21,6 +21,7 @@ function getMemberTraits({ userId, displayName, shareSession }, ownUserId) {
   const friendPriority = isSharing ? PRIORITIES.sharing : PRIORITIES.stopped;
   return {
     labelWidth: Math.min(nameWidth, markerSizes.labelNameMaxWidth) + ageWidth,
+    isOwn: userId === ownUserId,
     priority: userId === ownUserId ? PRIORITIES.own : friendPriority,
   };
 }
@@ -50,8 +51,6 @@ export function useMarkerLayout({ scene, floor, region, controller }, selectedIt
 
   return useMemberPositions(scene, (getPosition) => {
     const items = listMapItems(scene, floor, getPosition)
-      // On the map the user is a dot, which joins no cluster.
-      .filter((item) => item.id !== scene.ownUserId || !item.isOnMap)
       .map((item) => ({ ...item, ...traitsByItemId.get(item.id) }))
       .sort((itemA, itemB) => itemA.priority - itemB.priority);
     return layOutMarkers(items, viewport, region);

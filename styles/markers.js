@@ -1,7 +1,7 @@
 /** Marker geometry in points. It does not depend on the zoom. */
 export const markerSizes = {
   discDiameter: 38,
-  discOverlap: 4,
+  discOverlap: 2,
   maxDiscCount: 3,
   ringWidth: 3,
   outlineWidth: 1.5,

@@ -39,7 +39,7 @@ export function MapControls({
         {hasFloors && !isEditing && floor.level !== ownLevel && (
           <Button
             icon={Footprints}
-            label="I'm on this floor"
+            label="I’m on this floor"
             onPress={setOwnFloor}
             size="compact"
             style={styles.ownFloorButton}

@@ -80,7 +80,7 @@ export function MapOverlays({
         confirmLabel="Discard"
         icon={Flag}
         isVisible={type === 'discardDraft'}
-        message="The label you typed hasn't been saved."
+        message="The label you typed hasn’t been saved."
         onClose={closeOverlay}
         onConfirm={onDiscardDraft}
         title="Discard your changes?"

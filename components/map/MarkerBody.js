@@ -29,6 +29,7 @@ export function MarkerBody({ discs, members, meetingTitle, labelPlacement, ...pr
         discs={discs}
         hasFlag={Boolean(meetingTitle)}
         isStale={members?.tone === 'stale'}
+        overflowCount={members && labelPlacement === 'hidden' ? members.total - discs.length : 0}
       />
       {labelPlacement !== 'hidden' && (
         <View style={styles.labels}>

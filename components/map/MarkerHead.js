@@ -1,9 +1,10 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../styles/colors.js';
 import { markerSizes } from '../../styles/markers.js';
 import { radii, sizes } from '../../styles/spacing.js';
+import { typography } from '../../styles/typography.js';
 import { Avatar } from '../Avatar.js';
 
 const { discDiameter, discOverlap, outlineWidth, ringWidth, meetingSide } = markerSizes;
@@ -29,9 +30,10 @@ const MemberDisc = memo(function MemberDisc({ name, color, ringColor }) {
  * @param {object} props
  * @param {import('./useMarkerContent.js').MarkerDisc[]} props.discs
  * @param {boolean} props.hasFlag Shows the meeting point's flag before the discs.
- * @param {boolean} props.hasPointer Adds the pointer, which extends below this view.
+ * @param {number} [props.overflowCount] A badge for the members who have no disc.
+ * @param {boolean} [props.hasPointer] Adds the pointer, which extends below this view.
  */
-export function MarkerHead({ discs, hasFlag, isStale, hasPointer = false }) {
+export function MarkerHead({ discs, hasFlag, isStale, overflowCount = 0, hasPointer = false }) {
   const isFlagOnly = discs.length === 0;
   const memberRingColor = isStale ? colors.staleBorder : colors.background;
   const ringColor = isFlagOnly ? colors.primary : memberRingColor;
@@ -49,6 +51,11 @@ export function MarkerHead({ discs, hasFlag, isStale, hasPointer = false }) {
       {discs.map(({ id, name, color }) => (
         <MemberDisc key={id} color={color} name={name} ringColor={ringColor} />
       ))}
+      {overflowCount > 0 && (
+        <Text allowFontScaling={false} style={styles.overflowCount}>
+          +{overflowCount}
+        </Text>
+      )}
     </View>
   );
 }
@@ -81,6 +88,19 @@ const styles = StyleSheet.create({
     transform: [{ translateY: POINTER_CENTER_OFFSET }, { scaleX: 0.8 }, { rotate: '45deg' }],
   },
   disc: { marginHorizontal: -discOverlap / 2, outlineStyle: 'solid', outlineWidth: 2 },
+  overflowCount: {
+    ...typography.caption,
+    position: 'absolute',
+    top: -9,
+    right: -4,
+    overflow: 'hidden',
+    paddingHorizontal: 5,
+    borderWidth: outlineWidth,
+    borderColor: colors.background,
+    borderRadius: 10,
+    color: colors.textOnLight,
+    backgroundColor: colors.surfaceLight,
+  },
   flagDisc: {
     width: discDiameter,
     height: discDiameter,

@@ -15,7 +15,7 @@ const TONES = {
   recent: { ...DARK_TONE, ageColor: colors.textMuted },
   stale: {
     surface: { backgroundColor: colors.staleSurface, borderColor: colors.staleBorder },
-    titleColor: colors.staleText,
+    titleColor: colors.textOnLight,
     mutedColor: colors.staleText,
     ageColor: colors.staleText,
   },
@@ -62,7 +62,7 @@ export const MarkerLabel = memo(function MarkerLabel({
         {distance && <LabelText color={mutedColor}>{distance}</LabelText>}
       </View>
       {age && <LabelText color={ageColor}>{age}</LabelText>}
-      {note && <LabelText color={mutedColor}>{note}</LabelText>}
+      {note && <LabelText color={mutedColor}>· {note}</LabelText>}
     </View>
   );
 });

@@ -36,6 +36,7 @@ function getMembersContent(scene, statuses) {
   return {
     tone: isOwn ? 'recent' : getTone(presence),
     title: member.userId === scene.ownUserId ? 'You' : getFirstName(member.displayName),
+    total: statuses.length,
     count: formatOtherCount(statuses),
     age: isOwn ? null : formatMarkerAge(presence),
     shortAge: isOwn ? null : formatShortAge(presence),

@@ -15,7 +15,7 @@ export function RemoveMemberDialog({ groupId, member, onClose }) {
       onClose={onClose}
       onConfirm={() => groups.removeMember(groupId, member.userId)}
       title={`Remove ${member?.displayName}?`}
-      warning="The invite code changes, so they can't rejoin with the old one."
+      warning="The invite code changes, so they can’t rejoin with the old one."
     />
   );
 }

@@ -114,3 +114,20 @@ test('a small move leaves the layout equal', () => {
 
   expect(layOutMarkers([createItem('a', 110, 320)], VIEWPORT, REGION)).toEqual(layout);
 });
+
+test('there are never more than four arrows', () => {
+  fc.assert(
+    fc.property(itemsArbitrary, (items) => {
+      expect(layOutMarkers(items, VIEWPORT, REGION).arrows.length).toBeLessThanOrEqual(4);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test("a label moves off the user's own dot", () => {
+  const items = [createItem('a', 100, 300), createItem('own', 100, 310, { isOwn: true })];
+
+  expect(layOutMarkers(items, VIEWPORT, REGION).markers).toEqual([
+    { itemIds: ['a'], isInView: true, labelPlacement: 'above' },
+  ]);
+});
