@@ -11,7 +11,8 @@ const CORS_OPTIONS = { exposedHeaders: ['Date', 'Retry-After'], maxAge: 600 };
  * `controlRouter` under /dev and, if given, the files in `staticDirectory`.
  */
 export async function startProxy({ host, port, apiUrl, relayUrl, controlRouter, staticDirectory }) {
-  const proxy = createProxyServer();
+  // A pooled connection can be closed by the server just as a request is sent on it.
+  const proxy = createProxyServer({ agent: false });
   const sockets = new Set();
   const getProxyOptions = ({ url }) => ({
     target: url.startsWith('/socket.io') ? relayUrl : apiUrl,
