@@ -19,11 +19,15 @@ import { readMapSource } from './source/readMapSource.js';
  *
  * @param {string} sourceDirectory
  * @param {string} outputDirectory Absent, empty or an earlier package.
- * @param {{ onProgress?: (floorId: string, completedRatio: number) => void }} [options]
+ * @param {object} [options]
+ * @param {(floorId: string, completedRatio: number) => void} [options.onProgress]
+ * @param {AbortSignal} [options.signal] Takes effect after the current floor, since libvips cannot
+ *   be interrupted.
  * @returns {Promise<MapBuild>}
  * @throws {import('./problems.js').MapBuildError}
  */
-export async function buildMapPackage(sourceDirectory, outputDirectory, { onProgress } = {}) {
+export async function buildMapPackage(sourceDirectory, outputDirectory, options = {}) {
+  const { onProgress, signal } = options;
   await assertReplaceable(outputDirectory);
   const source = await readMapSource(sourceDirectory);
   const floors = source.floors.map(calibrateFloor);
@@ -31,6 +35,7 @@ export async function buildMapPackage(sourceDirectory, outputDirectory, { onProg
   return writeDirectoryAtomically(outputDirectory, async (packageDirectory) => {
     for (const floor of floors) {
       await writeFloorImages(floor, packageDirectory, (ratio) => onProgress?.(floor.id, ratio));
+      signal?.throwIfAborted();
     }
     await writeThumbnail(floors[0], packageDirectory);
 

@@ -89,7 +89,7 @@ export function checkFolds({ controlPoints }, foldedPoints) {
   const nearestPoint = findMinimum(controlPoints, (point) => getDistancePx(point, foldedPoint));
   const message =
     `the transform folds beside this point, at pixel (${formatPoint(foldedPoint)}): a marker ` +
-    'there moves against the walking direction. Check the points around each fold in report.html';
+    'there moves against the walking direction. Check the points around each fold that the report marks';
   return [{ location: nearestPoint.location, message }];
 }
 

@@ -127,6 +127,17 @@ test('names a truncated image and leaves nothing behind', async () => {
   expect(readdirSync(parentDirectory)).toEqual(['source']);
 });
 
+test('leaves nothing behind if it is aborted', async () => {
+  const { parentDirectory, sourceDirectory, outputDirectory } = await writeMapSource();
+  const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
+
+  await expect(buildMapPackage(sourceDirectory, outputDirectory, options)).rejects.toMatchObject({
+    name: 'AbortError',
+  });
+  expect(readdirSync(parentDirectory)).toEqual(['source']);
+});
+
 test('does not tile a floor of 4096 px', async () => {
   const { manifest } = await buildFromImage(
     createBlankImage({ widthPx: 4096, heightPx: 300 }).png(),

@@ -43,7 +43,16 @@ const FILE_FORMATS = [
   },
 ];
 
+function assertPointCount(pointCount, location) {
+  if (pointCount > MAX_POINT_COUNT) {
+    const message = `${pointCount} control points; the limit is ${MAX_POINT_COUNT} a floor`;
+    throw createBuildError(location, message);
+  }
+}
+
 function readInlinePoints(document) {
+  const location = document.getLocation([]);
+  assertPointCount(document.value.length, location);
   const points = validateDocument(document, inlinePointsSchema).map(
     ({ lat, lon, ...point }, index) => ({
       ...point,
@@ -51,7 +60,7 @@ function readInlinePoints(document) {
       location: document.getLocation([index]),
     }),
   );
-  return { points, location: document.getLocation([]) };
+  return { points, location };
 }
 
 async function readPointsFile(fileName, fieldLocation, { image, sourceDirectory }) {
@@ -74,6 +83,7 @@ async function readPointsFile(fileName, fieldLocation, { image, sourceDirectory 
   }
   const text = await readTextFile(file, MAX_FILE_BYTES);
   const { points, crs } = format.parseText(text, fileName, image);
+  assertPointCount(points.length, { fileName });
   return { points, crs, location: { fileName }, isWorldFile: format.isWorldFile };
 }
 
@@ -108,10 +118,6 @@ export async function readControlPoints(floor, context) {
   const parsed = Array.isArray(floor.controlPoints)
     ? readInlinePoints(fieldDocument)
     : await readPointsFile(floor.controlPoints, fieldDocument.getLocation([]), context);
-  if (parsed.points.length > MAX_POINT_COUNT) {
-    const message = `${parsed.points.length} control points; the limit is ${MAX_POINT_COUNT} a floor`;
-    throw createBuildError(parsed.location, message);
-  }
 
   const crs = floor.crs
     ? { text: floor.crs, location: floorDocument.getLocation(['crs']) }

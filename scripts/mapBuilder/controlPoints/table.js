@@ -10,6 +10,7 @@ import { createBuildError, formatList, quoteText } from '../problems.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 50;
+const MAX_LINE_COUNT = 10_000;
 // Neither a label such as "#1" nor a spreadsheet error such as "#N/A" starts a comment.
 const COMMENT_PATTERN = /^#(?!\d|[A-Z/0]{2,}[!?]?$)/;
 
@@ -107,7 +108,11 @@ function createRow({ values, location }, { names, columnIndexes, delimiter }) {
  * @returns {Row[]}
  */
 export function parseTable(text, fileName, { columnAliases, requiredColumnSets }) {
-  const unixText = text.replace(/\r+\n|\r/g, '\n');
+  const lines = text.split(/\r{0,2}\n|\r/);
+  if (lines.length > MAX_LINE_COUNT) {
+    throw createBuildError({ fileName }, `the file has more than ${MAX_LINE_COUNT} lines`);
+  }
+  const unixText = lines.join('\n');
   const header = findHeader(unixText, fileName, columnAliases);
   if (!header) {
     throw createBuildError(

@@ -1,5 +1,5 @@
-import { existsSync, renameSync, rmSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, realpath, stat } from 'node:fs/promises';
+import { existsSync, renameSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, readFile, realpath, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { createBuildError, quoteText } from '../problems.js';
 import { isPackagePath, MANIFEST_PATH } from './packageLayout.js';
@@ -45,7 +45,7 @@ export async function assertReplaceable(outputDirectory) {
   }
 }
 
-/** Synchronous, so that no signal handler runs between the two renames. */
+/** A rename cannot replace a directory that has files, so the previous version moves away first. */
 function replaceDirectory(targetDirectory, newDirectory, backupDirectory) {
   const hasPreviousVersion = existsSync(targetDirectory);
   if (hasPreviousVersion) renameSync(targetDirectory, backupDirectory);
@@ -73,10 +73,6 @@ export async function writeDirectoryAtomically(outputDirectory, writeContents) {
   const parentDirectory = path.dirname(targetDirectory);
   await mkdir(parentDirectory, { recursive: true });
   const stagingDirectory = await mkdtemp(path.join(parentDirectory, '.map-build-'));
-  const removeStagingDirectory = () =>
-    rmSync(stagingDirectory, { recursive: true, force: true, maxRetries: 3 });
-
-  process.once('exit', removeStagingDirectory);
   try {
     const newDirectory = path.join(stagingDirectory, 'new');
     await mkdir(newDirectory);
@@ -85,7 +81,6 @@ export async function writeDirectoryAtomically(outputDirectory, writeContents) {
     replaceDirectory(targetDirectory, newDirectory, path.join(stagingDirectory, 'previous'));
     return result;
   } finally {
-    process.off('exit', removeStagingDirectory);
-    removeStagingDirectory();
+    await rm(stagingDirectory, { recursive: true, force: true });
   }
 }

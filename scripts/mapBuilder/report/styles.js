@@ -24,7 +24,7 @@ section { display: flex; flex-direction: column; gap: 16px; margin-top: 40px; }
 footer { margin-top: 32px; font-size: 14px; }
 .muted, dt, dd, thead { color: ${colors.textMuted}; }
 .page-header { display: flex; align-items: center; gap: 20px; }
-.page-header img { width: 88px; height: 88px; border-radius: 20px; object-fit: cover; }
+.page-header img { flex: none; width: 88px; height: 88px; border-radius: 20px; object-fit: cover; }
 .page-header a { white-space: nowrap; }
 .overline { color: ${colors.primaryText}; font-size: 14px; font-weight: 600; }
 .floor-header { display: flex; flex-wrap: wrap; align-items: baseline; gap: 4px 16px; }
@@ -96,8 +96,10 @@ tr:target { background: ${colors.surfaceSelected}; }
 .numeric { text-align: right; font-variant-numeric: tabular-nums; }
 .narrow { width: 0; }
 .bar { width: 16%; min-width: 100px; }
-.bar span { display: block; min-width: 6px; height: 6px; border-radius: 3px; }
-.bar span { background: ${colors.borderFocus}; }
+.bar span {
+  display: block; min-width: 6px; height: 6px; border-radius: 3px;
+  background: ${colors.borderFocus};
+}
 .point-number {
   display: inline-block; min-width: 36px; margin-right: 6px; padding: 4px 8px; border-radius: 14px;
   background: ${colors.surfaceRaised}; font-weight: 700; text-align: center; text-decoration: none;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_POINT_COUNT } from '../../../geo/calibration.js';
 import { isValidName } from '../../../utils/nameRules.js';
 import { quoteText } from '../problems.js';
 
@@ -85,7 +86,7 @@ const floorSchema = createRecordSchema({
     z.union([textSchema, z.int().transform(String)], 'must be an EPSG code or a PROJ string'),
     null,
   ),
-  checkedPoints: createOptionalSchema(z.array(pixelSchema), []),
+  checkedPoints: createOptionalSchema(z.array(pixelSchema).max(MAX_POINT_COUNT), []),
   areas: createOptionalSchema(
     z.array(areaSchema).max(MAX_AREAS_PER_FLOOR, `has more than ${MAX_AREAS_PER_FLOOR} areas`),
     [],

@@ -179,6 +179,7 @@ describe('control points', () => {
   test.each([
     ['points.xlsx', 'unknown file extension', ''],
     ['many.csv', '501 control points; the limit is 500', `x,y,lat,lon${'\n1,2,3,4'.repeat(501)}`],
+    ['long.csv', 'more than 10000 lines', '\n'.repeat(10_001)],
     ['large.csv', 'the limit is 1.0 MB', ' '.repeat(1_100_000)],
   ])('refuses %s', async (fileName, expectedMessage, content) => {
     await expect(readPointsFile(fileName, content)).rejects.toThrow(expectedMessage);
