@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
 });

@@ -71,6 +71,7 @@ export function TextField({
       <ErrorMessage
         hint={errorHint}
         message={isTooLong ? `Use ${maxGraphemes} characters or fewer.` : error}
+        style={styles.error}
       />
     </View>
   );
@@ -101,5 +102,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   counter: { ...typography.secondary, marginRight: spacing.lg, fontVariant: ['tabular-nums'] },
+  error: { marginTop: spacing.xs },
   exceededCounter: { color: colors.dangerText },
 });

@@ -61,6 +61,7 @@ export function describeShare(share, nowMs) {
   const { tone, statusText, explanation } = PRESENTATIONS_BY_STATUS[share.status];
   const remainingText =
     share.endsAtMs === null ? null : `${formatRemainingTime(share.endsAtMs - nowMs)} left`;
-  const label = `${statusText} · ${remainingText ?? 'until you stop'}`;
+  const timerText = remainingText ?? (tone === 'active' ? 'until you stop' : null);
+  const label = timerText ? `${statusText} · ${timerText}` : statusText;
   return { ...share, isRunning: true, tone, label, remainingText, explanation };
 }

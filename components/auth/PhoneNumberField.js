@@ -36,6 +36,7 @@ export function PhoneNumberField({ input, errorMessage, onChange, onPressCountry
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           onChangeText={(text) => onChange(updatePhoneInput(input, text))}
           onSubmitEditing={onSubmit}
+          placeholder="Your number"
           style={styles.numberField}
           value={input.text}
         />

@@ -6,6 +6,8 @@ import { useStoreState } from '../../hooks/useStoreState.js';
 import { colors } from '../../styles/colors.js';
 import { radii } from '../../styles/spacing.js';
 
+const CROP_POSITION = { left: '50%', top: '33%' };
+
 /**
  * The picture of `map`, over an icon that shows while it loads or when `map` is null. With `size`
  * it is a rounded square; otherwise `style` sets its dimensions.
@@ -21,7 +23,14 @@ export function MapThumbnail({ map, size, style }) {
       style={[styles.frame, size && [styles.square, { width: size, height: size }], style]}
     >
       <MapIcon color={colors.borderStrong} size={28} />
-      {uri && <Image contentFit="cover" source={{ uri }} style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image
+          contentFit="cover"
+          contentPosition={CROP_POSITION}
+          source={{ uri }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -14,5 +14,5 @@ export function FieldHeading({ title, description }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs },
+  heading: { gap: spacing.xs, marginTop: spacing.sm },
 });

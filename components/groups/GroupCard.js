@@ -53,10 +53,9 @@ const styles = StyleSheet.create({
   nameRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  name: { ...typography.heading, flexShrink: 1 },
+  name: { ...typography.heading, flex: 1, minWidth: 0, textAlign: 'left' },
   membersRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   warning: { color: colors.warning },
 });

@@ -1,6 +1,7 @@
+import { fillField, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import { pressButton, UNUSUAL_DISPLAY_NAMES } from './scenarios.js';
+import { UNUSUAL_DISPLAY_NAMES } from './scenarios.js';
 
 test('account', async ({ openPhone }) => {
   const phone = await openPhone({ displayName: 'Alex Sample' });
@@ -9,7 +10,7 @@ test('account', async ({ openPhone }) => {
   await captureScreen(phone, 'account');
 
   await pressButton(page, /^Edit name/);
-  await page.getByRole('textbox', { name: 'Your name' }).fill(UNUSUAL_DISPLAY_NAMES.long);
+  await fillField(page, 'Your name', UNUSUAL_DISPLAY_NAMES.long);
   await captureScreen(phone, 'account-edit-name');
 
   await pressButton(page, 'Save');

@@ -1,7 +1,8 @@
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
+import { openGroup, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import { createGroup, openGroup, pressButton } from './scenarios.js';
+import { createGroup } from './scenarios.js';
 
 /** Leaves the requests for one tile unanswered, so that a download stays partly complete. */
 function stallDownload(page) {
@@ -67,7 +68,8 @@ test('map suggestion and chooser', async ({ addMember, openPhone, stack }) => {
 
   await pressButton(page, 'Cancel download of Larkfield Festival');
   await page.unrouteAll();
-  for (const mapId of ['larkfield', 'larkhorn', 'larkby-expo']) {
+  await pressButton(page, 'Install');
+  for (const mapId of ['larkhorn', 'larkby-expo']) {
     await phone.callService('maps.installMap', mapId);
   }
   await pressButton(page, 'Choose a map');

@@ -1,13 +1,8 @@
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
+import { fillField, openGroup, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import {
-  createGroup,
-  openGroup,
-  pressButton,
-  UNUSUAL_DISPLAY_NAMES,
-  UNUSUAL_GROUP_NAMES,
-} from './scenarios.js';
+import { createGroup, UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './scenarios.js';
 
 const FRIEND_NAMES = ['Maya Demo', 'Ben Example', 'Cleo Test', 'Noor Sample', 'Theo Demo'];
 
@@ -67,7 +62,7 @@ test('group list with 20 groups and unusual names', async ({ addMember, openPhon
   await captureScreen(phone, 'groups-unusual-names');
 
   await pressButton(phone.page, 'Create group');
-  await phone.page.getByRole('textbox', { name: 'Group name' }).fill('Trip 16');
+  await fillField(phone.page, 'Group name', 'Trip 16');
   await pressButton(phone.page, 'Create group');
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await captureScreen(phone, 'create-group-limit');
@@ -78,7 +73,7 @@ test('create group', async ({ openPhone }) => {
   await pressButton(phone.page, 'Create group');
   await captureScreen(phone, 'create-group');
 
-  await phone.page.getByRole('textbox', { name: 'Group name' }).fill('Camping trip');
+  await fillField(phone.page, 'Group name', 'Camping trip');
   await pressButton(phone.page, 'Create group');
   await expect(phone.page.getByText('Just you so far')).toBeVisible();
   await captureScreen(phone, 'create-group-success');

@@ -12,10 +12,6 @@ export const UNUSUAL_GROUP_NAMES = {
   emoji: '🎪🎶 Tent people 🏕️',
 };
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Creates a group as the user of `phone`, and lets the API members `friends` join it. */
 export async function createGroup(phone, { name, mapId, friends = [] }) {
   const group = await phone.callService('groups.createGroup', name);
@@ -27,8 +23,4 @@ export async function createGroup(phone, { name, mapId, friends = [] }) {
   }
   await phone.callService('groups.loadGroups');
   return group;
-}
-
-export function openGroup(page, group) {
-  return page.getByRole('button', { name: `${group.name},` }).click();
 }

@@ -1,9 +1,10 @@
+import { fillField, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import { pressButton, UNUSUAL_DISPLAY_NAMES } from './scenarios.js';
+import { UNUSUAL_DISPLAY_NAMES } from './scenarios.js';
 
 async function requestCode({ page, phoneNumber }) {
-  await page.getByRole('textbox', { name: 'Phone number' }).fill(phoneNumber);
+  await fillField(page, 'Phone number', phoneNumber);
   await pressButton(page, 'Send code');
 }
 
@@ -63,7 +64,7 @@ test('code and display name', async ({ openPhone, stack }) => {
 
   const namesByCase = { typical: 'Alex Sample', ...UNUSUAL_DISPLAY_NAMES, excess: 'W'.repeat(31) };
   for (const [caseName, displayName] of Object.entries(namesByCase)) {
-    await page.getByRole('textbox', { name: 'Your name' }).fill(displayName);
+    await fillField(page, 'Your name', displayName);
     await captureScreen(phone, `name-${caseName}`);
   }
 });
