@@ -70,7 +70,7 @@ impl Application {
         self.scheduler.shutdown().await?;
         self.http_server.stop(true).await;
         self.relay.shut_down().await;
-        self.state.database.truncate_write_ahead_log().await?;
+        self.state.database.truncate_write_ahead_log().await;
         tracing::info!("stopped");
         Ok(())
     }

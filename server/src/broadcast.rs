@@ -5,6 +5,7 @@
 
 use serde::Serialize;
 use serde_json::value::to_raw_value;
+use socketioxide::{SendError, SocketError};
 
 use crate::ids::{GroupId, UserId};
 use crate::registry::{Registry, SocketEntry};
@@ -47,8 +48,11 @@ pub fn emit_to_sockets<'a, E: ServerEvent>(
     match to_raw_value(event) {
         Ok(payload) => {
             for entry in entries {
-                // A socket that is closing, or whose queue is full, misses the event.
-                entry.socket.emit(E::NAME, &payload).ok();
+                let result = entry.socket.emit(E::NAME, &payload);
+                // A client that stopped reading has now missed an event. It reloads on reconnecting.
+                if let Err(SendError::Socket(SocketError::InternalChannelFull)) = result {
+                    entry.socket.close_connection();
+                }
             }
         }
         Err(error) => tracing::error!(event = E::NAME, %error, "cannot serialize event"),

@@ -8,10 +8,13 @@ use std::time::Duration;
 
 use anyhow::{Context, anyhow};
 use diesel::connection::SimpleConnection;
+use diesel::migration::MigrationSource;
 use diesel::r2d2::{self, ConnectionManager, CustomizeConnection, Pool};
-use diesel::{Connection, QueryResult, SqliteConnection};
+use diesel::sql_types::Bool;
+use diesel::sqlite::Sqlite;
+use diesel::{Connection, QueryResult, QueryableByName, RunQueryDsl, SqliteConnection};
 use diesel_migrations::{EmbeddedMigrations, MigrationHarness, embed_migrations};
-use tokio::sync::{Mutex, Semaphore};
+use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 use tokio::time::timeout;
 
@@ -21,30 +24,29 @@ pub const DATABASE_FILE_NAME: &str = "hereabouts.sqlite3";
 
 const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 const READER_COUNT: u32 = 4;
-/// The longest wait for SQLite's file lock, and separately for the writer connection.
-const LOCK_TIMEOUT: Duration = Duration::from_secs(4);
+/// The longest wait for a file lock that another process holds.
+const BUSY_TIMEOUT: Duration = Duration::from_secs(3);
+/// The longest wait for a free connection. With `BUSY_TIMEOUT`, it is below the app's 15 s timeout.
+const QUEUE_TIMEOUT: Duration = Duration::from_secs(10);
 
-/// A pool of reader connections and the one writer connection that SQLite permits.
+/// Several reader connections, and the one writer connection that SQLite permits.
 pub struct Database {
-    readers: Pool<ConnectionManager<SqliteConnection>>,
-    /// Makes a burst of reads wait as tasks, instead of occupying one blocking thread each.
-    reader_permits: Arc<Semaphore>,
-    writer: Arc<Mutex<SqliteConnection>>,
+    readers: ConnectionPool,
+    writer: ConnectionPool,
+}
+
+#[derive(QueryableByName)]
+struct CheckpointResult {
+    #[diesel(column_name = busy, sql_type = Bool)]
+    is_blocked: bool,
 }
 
 impl Database {
     pub fn open(data_directory: &Path) -> anyhow::Result<Self> {
-        let writer = open_connection(data_directory)?;
-        let readers = Pool::builder()
-            .max_size(READER_COUNT)
-            .test_on_check_out(false)
-            .connection_timeout(LOCK_TIMEOUT)
-            .connection_customizer(Box::new(PragmaCustomizer))
-            .build(ConnectionManager::new(get_database_url(data_directory)))?;
+        open_connection(data_directory)?;
         Ok(Self {
-            readers,
-            reader_permits: Arc::new(Semaphore::new(READER_COUNT as usize)),
-            writer: Arc::new(Mutex::new(writer)),
+            readers: ConnectionPool::open(data_directory, READER_COUNT)?,
+            writer: ConnectionPool::open(data_directory, 1)?,
         })
     }
 
@@ -53,24 +55,15 @@ impl Database {
         &self,
         query: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
     ) -> ApiResult<T> {
-        let permit = Arc::clone(&self.reader_permits)
-            .acquire_owned()
+        self.readers
+            .run_operation(|connection| connection.transaction(query))
             .await
-            .context("the reader semaphore is closed")?;
-        let readers = self.readers.clone();
-        spawn_blocking(move || {
-            let _permit = permit;
-            let mut connection = readers
-                .get()
-                .map_err(|error| ApiError::DatabaseUnavailable(error.to_string()))?;
-            SqliteConnection::transaction(&mut connection, query)
-        })
-        .await?
     }
 
     /// Runs `transaction` and commits it, or rolls it back if it returns an error.
     ///
-    /// It is immediate, because a deferred one fails at once if another process is writing.
+    /// It is immediate, because a deferred one fails at once if another process is writing. A change
+    /// to a group or a share session uses `groups::changes::commit_changes` instead.
     pub async fn write<T: Send + 'static>(
         &self,
         transaction: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
@@ -80,11 +73,22 @@ impl Database {
     }
 
     /// Empties the write-ahead log, which otherwise keeps the content of deleted rows.
-    pub async fn truncate_write_ahead_log(&self) -> ApiResult<()> {
-        self.run_on_writer(|connection| {
-            Ok(connection.batch_execute("PRAGMA wal_checkpoint(TRUNCATE)")?)
-        })
-        .await
+    ///
+    /// A failure is only logged, because the purge job calls this again every minute.
+    pub async fn truncate_write_ahead_log(&self) {
+        let checkpoint = self.run_on_writer(|connection| {
+            let result: CheckpointResult =
+                diesel::sql_query("PRAGMA wal_checkpoint(TRUNCATE)").get_result(connection)?;
+            if result.is_blocked {
+                return Err(ApiError::DatabaseUnavailable(
+                    "another process is using it".to_owned(),
+                ));
+            }
+            Ok(())
+        });
+        if let Err(error) = checkpoint.await {
+            tracing::warn!(%error, "cannot truncate the write-ahead log");
+        }
     }
 
     /// Runs `operation` while no other write of this process runs. Once started, it runs to its
@@ -93,12 +97,52 @@ impl Database {
         &self,
         operation: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
     ) -> ApiResult<T> {
-        let mut connection = timeout(LOCK_TIMEOUT, Arc::clone(&self.writer).lock_owned())
-            .await
-            .map_err(|_| {
-                ApiError::DatabaseUnavailable("timed out waiting for earlier writes".into())
-            })?;
-        spawn_blocking(move || operation(&mut connection)).await?
+        self.writer.run_operation(operation).await
+    }
+}
+
+struct ConnectionPool {
+    connections: Pool<ConnectionManager<SqliteConnection>>,
+    /// Makes a burst of requests wait in order as tasks, instead of on one blocking thread each.
+    permits: Arc<Semaphore>,
+}
+
+impl ConnectionPool {
+    fn open(data_directory: &Path, connection_count: u32) -> anyhow::Result<Self> {
+        let connections = Pool::builder()
+            .max_size(connection_count)
+            .test_on_check_out(false)
+            .idle_timeout(None)
+            .max_lifetime(None)
+            .connection_timeout(BUSY_TIMEOUT)
+            .connection_customizer(Box::new(PragmaCustomizer))
+            .build(ConnectionManager::new(get_database_url(data_directory)))?;
+        Ok(Self {
+            connections,
+            permits: Arc::new(Semaphore::new(connection_count as usize)),
+        })
+    }
+
+    async fn run_operation<T: Send + 'static>(
+        &self,
+        operation: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
+    ) -> ApiResult<T> {
+        let Ok(Ok(permit)) =
+            timeout(QUEUE_TIMEOUT, Arc::clone(&self.permits).acquire_owned()).await
+        else {
+            return Err(ApiError::DatabaseUnavailable(
+                "every connection is busy".to_owned(),
+            ));
+        };
+        let connections = self.connections.clone();
+        spawn_blocking(move || {
+            let _permit = permit;
+            let mut connection = connections
+                .get()
+                .map_err(|error| ApiError::DatabaseUnavailable(error.to_string()))?;
+            operation(&mut connection)
+        })
+        .await?
     }
 }
 
@@ -120,13 +164,19 @@ fn create_and_migrate(data_directory: &Path) -> anyhow::Result<SqliteConnection>
     let mut connection = SqliteConnection::establish(&get_database_url(data_directory))?;
     set_pragmas(&mut connection)?;
     // The lock stops two processes that start together from applying the same migration.
-    connection.immediate_transaction(|connection| {
-        connection
-            .run_pending_migrations(MIGRATIONS)
-            .map(drop)
-            .map_err(|error| anyhow!(error))
-    })?;
+    connection
+        .immediate_transaction(run_migrations)
+        .map_err(|error| anyhow!(error))?;
     Ok(connection)
+}
+
+fn run_migrations(connection: &mut SqliteConnection) -> diesel::migration::Result<()> {
+    connection.run_pending_migrations(MIGRATIONS)?;
+    let known_count = MigrationSource::<Sqlite>::migrations(&MIGRATIONS)?.len();
+    if connection.applied_migrations()?.len() > known_count {
+        return Err("it was migrated by a later version of hereabouts-server".into());
+    }
+    Ok(())
 }
 
 fn get_database_url(data_directory: &Path) -> String {
@@ -143,7 +193,7 @@ fn set_pragmas(connection: &mut SqliteConnection) -> QueryResult<()> {
          PRAGMA synchronous = FULL;
          PRAGMA foreign_keys = ON;
          PRAGMA secure_delete = ON;",
-        LOCK_TIMEOUT.as_millis()
+        BUSY_TIMEOUT.as_millis()
     ))
 }
 
@@ -158,6 +208,7 @@ impl CustomizeConnection<SqliteConnection, r2d2::Error> for PragmaCustomizer {
 
 #[cfg(test)]
 mod tests {
+    use diesel::connection::SimpleConnection;
     use diesel_migrations::MigrationHarness;
 
     use super::{MIGRATIONS, open_connection};
@@ -172,5 +223,19 @@ mod tests {
 
         assert_ne!(applied_count, 0);
         assert_eq!(applied_count, reverted_count);
+    }
+
+    #[test]
+    fn database_of_a_later_version_is_refused() {
+        let data_directory = tempfile::tempdir().unwrap();
+        let statement = "INSERT INTO __diesel_schema_migrations (version) VALUES ('99990101')";
+        open_connection(data_directory.path())
+            .unwrap()
+            .batch_execute(statement)
+            .unwrap();
+
+        let error = open_connection(data_directory.path()).err().unwrap();
+
+        assert!(format!("{error:#}").contains("later version"));
     }
 }

@@ -44,7 +44,8 @@ pub async fn purge_expired_data(state: Arc<AppState>) -> ApiResult<()> {
     state.recent_arrivals.purge_expired(state.clock.now());
     auth::sign_in::purge_expired_codes(&state).await?;
     auth::sessions::purge_expired_sessions(&state).await?;
-    state.database.truncate_write_ahead_log().await
+    state.database.truncate_write_ahead_log().await;
+    Ok(())
 }
 
 fn build_job<F: Future<Output = ApiResult<()>> + Send + 'static>(

@@ -28,7 +28,9 @@ pub fn parse_name(
     grapheme_range: RangeInclusive<usize>,
 ) -> Result<String, NameError> {
     let field = field.to_owned();
-    let name = text.trim();
+    // JavaScript's `trim` also removes the byte order mark.
+    let name =
+        text.trim_matches(|character: char| character.is_whitespace() || character == '\u{feff}');
     if name.len() > MAX_NAME_BYTES {
         return Err(NameError::TooManyBytes { field });
     }
@@ -57,7 +59,7 @@ mod tests {
     #[test]
     fn trims_unicode_whitespace() {
         assert_eq!(
-            parse_name("name", "\u{a0} Ana\u{3000}\n", 1..=3).unwrap(),
+            parse_name("name", "\u{feff}\u{a0} Ana\u{3000}\n", 1..=3).unwrap(),
             "Ana"
         );
     }

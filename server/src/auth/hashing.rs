@@ -120,3 +120,23 @@ fn run_argon2(secret: &[u8], input: &str, salt: &str) -> argon2::Result<String> 
     argon2.hash_password_into(input.as_bytes(), salt.as_bytes(), &mut hash)?;
     Ok(hex::encode(hash))
 }
+
+#[cfg(test)]
+mod tests {
+    use super::{CredentialHasher, PhoneNumber};
+
+    /// The expected value is from OpenSSL's Argon2id. If this test fails, accounts become unreachable.
+    #[tokio::test]
+    async fn phone_hash_never_changes() {
+        let phone_number = PhoneNumber::try_from("+12025550100".to_owned()).unwrap();
+
+        let hash = CredentialHasher::new(&"s".repeat(32))
+            .hash_phone_number(&phone_number)
+            .await;
+
+        assert_eq!(
+            hash.unwrap(),
+            "953a701311ab21d8890aa3a5c43373623495a3ac4fc899fb80905cbfde7d6845"
+        );
+    }
+}

@@ -1,6 +1,6 @@
 /// Omits 0, O, 1 and I, which are easily confused. Eight of these 32 characters hold 40 bits.
 const ALPHABET: &[u8] = b"ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
-const CODE_LENGTH: usize = 8;
+pub const CODE_LENGTH: usize = 8;
 
 pub struct InviteCode(String);
 

@@ -39,10 +39,6 @@ pub async fn delete_account(state: &AppState, user_id: UserId) -> ApiResult<()> 
         changes.record_updates(connection, &group_ids)
     })
     .await?;
-
-    // The deletion is committed, so it is reported as a success. The purge job truncates again.
-    if let Err(error) = state.database.truncate_write_ahead_log().await {
-        error.log_server_failure();
-    }
+    state.database.truncate_write_ahead_log().await;
     Ok(())
 }

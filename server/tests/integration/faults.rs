@@ -190,6 +190,38 @@ async fn full_disk_refuses_writes_until_there_is_space() {
 }
 
 #[tokio::test]
+async fn write_succeeds_after_a_commit_that_failed_for_lack_of_space() {
+    let data_directory = tempdir().unwrap();
+    // The write-ahead log reaches this file size limit after a few hundred pages.
+    let options = ProcessOptions {
+        shell_setup: "trap '' XFSZ; ulimit -f 1024",
+        ..ProcessOptions::default()
+    };
+    let server = ServerProcess::try_start(&data_directory, options)
+        .await
+        .unwrap();
+    let user = server.sign_in("+12025550100", "Ana").await;
+
+    for write_index in 0.. {
+        let push_token = format!("{write_index:04}").repeat(1000);
+        let response = user
+            .client
+            .patch("/me", json!({ "pushToken": push_token }))
+            .await;
+        if response.status != 200 {
+            response.assert_error(503, "database_unavailable");
+            break;
+        }
+    }
+
+    let mut other_connection = open_connection(data_directory.path()).unwrap();
+    other_connection
+        .batch_execute("PRAGMA wal_checkpoint(TRUNCATE)")
+        .unwrap();
+    user.set_display_name("Anna").await;
+}
+
+#[tokio::test]
 async fn relay_accepts_again_after_running_out_of_file_descriptors() {
     let data_directory = tempdir().unwrap();
     // Each Actix worker needs a few descriptors of its own.

@@ -6,7 +6,12 @@ use tokio::io::AsyncReadExt;
 use tokio::net::TcpStream;
 use tokio::time::timeout;
 
-use crate::support::{RelayClient, TestApp, wait_until};
+use crate::support::{RelayClient, TestApp, TestUser, wait_until};
+
+fn count_sockets(app: &TestApp, user: &TestUser) -> usize {
+    let user_id = serde_json::from_value(json!(user.id)).unwrap();
+    app.state.registry.lock().get_sockets(user_id).len()
+}
 
 #[tokio::test]
 async fn handshake_without_a_valid_token_is_refused() {
@@ -67,7 +72,6 @@ async fn user_has_at_most_ten_sockets() {
 async fn closed_sockets_leave_the_registry() {
     let app = TestApp::start().await;
     let user = app.create_user("Ana").await;
-    let user_id = serde_json::from_value(json!(user.id)).unwrap();
 
     let mut closed_during_handshake = RelayClient::open_transport(app.relay_address).await;
     closed_during_handshake
@@ -78,7 +82,30 @@ async fn closed_sockets_leave_the_registry() {
     let mut disconnected_from_namespace = user.connect().await;
     disconnected_from_namespace.send_packet("41").await;
 
-    wait_until(|| app.state.registry.lock().get_sockets(user_id).is_empty()).await;
+    wait_until(|| count_sockets(&app, &user) == 0).await;
+}
+
+#[tokio::test]
+async fn client_that_stops_reading_is_closed_while_others_receive_everything() {
+    let app = TestApp::start().await;
+    let (group, sender, friend) = app.create_group_of_two().await;
+    let stalled_user = app.create_member(&group, "Cy").await;
+    sender.start_sharing(&group, None).await;
+    let _stalled_socket = stalled_user.connect().await;
+    let mut friend_socket = friend.connect().await;
+    let mut sender_socket = sender.connect().await;
+
+    for batch_index in 0.. {
+        if count_sockets(&app, &stalled_user) == 0 {
+            break;
+        }
+        assert!(batch_index < 1000, "the stalled socket stayed open");
+        sender_socket
+            .emit_batch(vec![("publish", group.build_position()); 200])
+            .await;
+        assert_eq!(friend_socket.drain_events("position").await.len(), 200);
+        app.clock.advance(Duration::from_secs(10));
+    }
 }
 
 #[tokio::test]
