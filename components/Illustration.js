@@ -15,7 +15,7 @@ const ILLUSTRATIONS = {
   noMap: { source: noMapImage, width: 350, height: 200 },
   signIn: { source: signInImage, width: 430, height: 335 },
 };
-const MIN_VISIBLE_HEIGHT = 64;
+const MIN_VISIBLE_HEIGHT = 88;
 
 /**
  * Decorative artwork that takes only the space that its siblings leave: it shrinks, then

@@ -15,10 +15,7 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
 import { useServices } from '../hooks/useServices.js';
 import { spacing } from '../styles/spacing.js';
 import { getCountry } from '../utils/countries.js';
-import { getErrorMessage } from '../utils/errorMessages.js';
 import { parsePhoneInput } from '../utils/phoneNumber.js';
-
-const INVALID_NUMBER_MESSAGE = 'Check the number and its country code.';
 
 export function PhoneNumberScreen({ navigation }) {
   const { auth, device } = useServices();
@@ -34,7 +31,6 @@ export function PhoneNumberScreen({ navigation }) {
     await auth.requestCode(phoneNumber);
     navigation.navigate('VerificationCode', { phoneNumber });
   });
-  const requestErrorMessage = codeRequest.error && getErrorMessage(codeRequest.error);
 
   function handleChange(nextInput) {
     setInput(nextInput);
@@ -88,11 +84,12 @@ export function PhoneNumberScreen({ navigation }) {
         <ScrollContent>
           <WelcomeHeader />
           <PhoneNumberField
-            errorMessage={isInputInvalid ? INVALID_NUMBER_MESSAGE : requestErrorMessage}
             input={input}
+            isInvalid={isInputInvalid}
             onChange={handleChange}
             onPressCountry={openPicker}
             onSubmit={handleSubmit}
+            requestError={codeRequest.error}
           />
         </ScrollContent>
       </Screen>

@@ -11,7 +11,14 @@ import { SectionLabel } from '../SectionLabel.js';
 import { TextField } from '../TextField.js';
 
 /** @param {{ input: import('../../utils/phoneInput.js').PhoneInput }} props */
-export function PhoneNumberField({ input, errorMessage, onChange, onPressCountry, onSubmit }) {
+export function PhoneNumberField({
+  input,
+  isInvalid,
+  requestError,
+  onChange,
+  onPressCountry,
+  onSubmit,
+}) {
   const country = getCountry(input.regionCode);
 
   return (
@@ -32,7 +39,7 @@ export function PhoneNumberField({ input, errorMessage, onChange, onPressCountry
           accessibilityLabel="Phone number"
           autoComplete="tel"
           inputMode="tel"
-          isInvalid={Boolean(errorMessage)}
+          isInvalid={isInvalid}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           onChangeText={(text) => onChange(updatePhoneInput(input, text))}
           onSubmitEditing={onSubmit}
@@ -41,10 +48,10 @@ export function PhoneNumberField({ input, errorMessage, onChange, onPressCountry
           value={input.text}
         />
       </View>
-      {errorMessage ? (
-        <ErrorMessage message={errorMessage} />
-      ) : (
-        <Text style={typography.secondary}>We’ll text you a code. No password, no e-mail.</Text>
+      {isInvalid && <ErrorMessage message="Check the number and its country code." />}
+      <ErrorMessage error={requestError} />
+      {!isInvalid && !requestError && (
+        <Text style={typography.secondary}>We’ll text you a code. No password, no e‑mail.</Text>
       )}
     </View>
   );

@@ -80,7 +80,8 @@ const styles = StyleSheet.create({
   },
   details: {
     gap: spacing.md,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
     borderTopWidth: 0,
     borderTopLeftRadius: 0,

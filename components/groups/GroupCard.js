@@ -26,7 +26,7 @@ export function GroupCard({ group, thumbnailSize, onPress }) {
       {isLarge && group.map && <MapThumbnail map={group.map} style={styles.cover} />}
       <View style={isLarge ? styles.largeDetails : styles.compactDetails}>
         <View style={styles.nameRow}>
-          <Text numberOfLines={2} style={styles.name}>
+          <Text numberOfLines={3} style={styles.name}>
             {group.name}
           </Text>
           <ShareStatusChip ownShare={ownShare} />

@@ -12,40 +12,46 @@ export function RunningShareCard({ ownShare, isStopping, onStop }) {
   const { endsAtMs, tone, color, remainingText, explanation } = ownShare;
   const formatTime = useClockTimeFormat();
   const Icon = tone === 'active' ? Radio : CircleAlert;
-  const endText =
-    endsAtMs === null ? 'Sharing with no end time' : `Sharing until ${formatTime(endsAtMs)}`;
+  const endPrefix = tone === 'active' ? 'Sharing until' : 'Ends';
+  const endText = endsAtMs === null ? 'No end time' : `${endPrefix} ${formatTime(endsAtMs)}`;
 
   return (
     <View style={[styles.card, tone === 'warning' && styles.warningCard]}>
-      <Icon color={color} size={24} />
-      <View accessible style={styles.textColumn}>
-        <Text style={[typography.heading, { color }]}>{remainingText ?? 'Until you stop'}</Text>
-        <Text style={styles.detail}>{explanation ?? endText}</Text>
+      <View style={styles.timerRow}>
+        <Icon color={color} size={24} />
+        <View accessible style={styles.textColumn}>
+          <Text maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={[typography.heading, { color }]}>
+            {remainingText ?? 'Until you stop'}
+          </Text>
+          <Text maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.detail}>
+            {endText}
+          </Text>
+        </View>
+        <Button
+          isLoading={isStopping}
+          label="Stop"
+          onPress={onStop}
+          size="compact"
+          style={styles.stopButton}
+          variant="light"
+        />
       </View>
-      <Button
-        isLoading={isStopping}
-        label="Stop"
-        onPress={onStop}
-        size="compact"
-        style={styles.stopButton}
-        variant="light"
-      />
+      {explanation && <Text style={[styles.detail, styles.explanation]}>{explanation}</Text>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     padding: spacing.md,
     paddingLeft: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.sharingActiveSurface,
   },
   warningCard: { backgroundColor: colors.warningSurface },
+  timerRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   textColumn: { flex: 1 },
   detail: { ...typography.secondary, color: colors.text },
+  explanation: { marginTop: spacing.sm },
   stopButton: { minWidth: 80 },
 });

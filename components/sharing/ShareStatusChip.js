@@ -17,7 +17,7 @@ export function ShareStatusChip({ ownShare: { tone, color, remainingText } }) {
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={[styles.label, isOff && styles.offLabel]}
       >
-        {isOff ? 'Off' : (remainingText ?? 'Until you stop')}
+        {isOff ? 'Off' : (remainingText ?? 'On')}
       </Text>
     </View>
   );
