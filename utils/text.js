@@ -4,6 +4,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 export { countGraphemes } from 'unicode-segmenter/grapheme';
 
 const PUNCTUATION_OR_FORMAT_CHARACTER = /^[\p{P}\p{Cf}]$/u;
+const CASED_LETTER_OR_DIGIT = /^[\p{Lu}\d]/u;
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
 // Latin letters that Unicode does not decompose, spelled as the server's search spells them.
 const ASCII_SPELLINGS = {
@@ -28,14 +29,19 @@ function findInitial(word) {
   );
 }
 
-/** Returns the first grapheme of the first and of the last word of `name`, in upper case. */
+/**
+ * Returns the first grapheme of the first and of the last word of `name`, in upper case. Uncased
+ * scripts and emoji get one initial: two Arabic letters join into a word, and wide ones overflow.
+ */
 export function getInitials(name, maxCount = 2) {
   const initials = splitWords(name).map(findInitial).filter(Boolean);
   if (initials.length === 0) {
     return [...splitGraphemes(name.trim())][0] ?? '';
   }
   const [firstInitial, ...otherInitials] = initials;
-  return [firstInitial, ...otherInitials.slice(-1)].slice(0, maxCount).join('');
+  const outerInitials = [firstInitial, ...otherInitials.slice(-1)].slice(0, maxCount);
+  const canCombine = outerInitials.every((initial) => CASED_LETTER_OR_DIGIT.test(initial));
+  return canCombine ? outerInitials.join('') : firstInitial;
 }
 
 export function getFirstName(name) {
