@@ -1,19 +1,17 @@
 // `npm run dev`: starts the server, the SMS inbox, the proxy, the sample group and Expo.
 
-import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs, styleText } from 'node:util';
 import getPort from 'get-port';
 import { startSampleGroup } from './members/sampleGroup.js';
 import { TEST_LOGINS } from './sampleData.js';
-import { spawnExpo } from './stack/expo.js';
+import { spawnExpo, waitForPreview } from './stack/expo.js';
 import { startStack } from './stack/index.js';
 import { buildSampleMapPackages } from './stack/mapPackages.js';
 import { DEV_DIRECTORY } from './stack/paths.js';
 import { stopProcess } from './stack/processes.js';
 import { buildServerBinary } from './stack/serverBinary.js';
-import { waitForUrl } from './stack/waitForUrl.js';
 
 const OPTIONS = {
   port: { type: 'string', default: '8081' },
@@ -51,7 +49,7 @@ Press Ctrl-C to stop everything.
 `);
 }
 
-async function runDevelopmentStack() {
+async function startDevelopmentStack() {
   const { values } = parseArgs({ options: OPTIONS });
   const dataDirectory = path.resolve(values['data-directory']);
   const preferredPort = Number(values.port);
@@ -85,12 +83,10 @@ async function runDevelopmentStack() {
   const previewUrl = `http://localhost:${port}`;
   const expoProcess = spawnExpo({ port, serverUrl: stack.url });
   stopFunctions.push(() => stopProcess(expoProcess));
-  await waitForUrl(`${previewUrl}/status`, expoProcess);
-  printInstructions({ previewUrl, serverUrl: stack.url, group });
-
   // In a terminal Expo reads Ctrl-C as a key and exits, and this process receives no signal.
-  const [exitCode] = await once(expoProcess, 'exit');
-  return exitCode ?? 0;
+  expoProcess.on('exit', (exitCode) => stopAll(exitCode ?? 0));
+  await waitForPreview(previewUrl, expoProcess);
+  printInstructions({ previewUrl, serverUrl: stack.url, group });
 }
 
 for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
@@ -98,7 +94,7 @@ for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
 }
 
 try {
-  await stopAll(await runDevelopmentStack());
+  await startDevelopmentStack();
 } catch (error) {
   console.error(error.message);
   await stopAll(1);
