@@ -13,8 +13,13 @@ const SCALE_SAMPLES_PER_SIDE = 5;
 const MAX_SCALE_DEVIATION = 0.15;
 const MIN_UNIFORM_SAMPLE_RATIO = 0.9;
 
-/** Returns the image displacement, in pixels, of one metre east and of one metre north. */
-function getLocalAxes(calibration, position) {
+/**
+ * Returns the image displacement, in pixels, of one metre east and of one metre north.
+ *
+ * @param {Calibration} calibration
+ * @param {Position} position
+ */
+export function getLocalAxes(calibration, position) {
   const plane = createLocalPlane(position);
 
   function getAxis(eastM, northM) {

@@ -60,3 +60,17 @@ export function applyInverseAffine(affine, point) {
     northM: (east.x * deltaY - east.y * deltaX) / determinant,
   };
 }
+
+/**
+ * Returns the pixel displacement from where `affine` puts each of the `samples` to where it is.
+ *
+ * @param {Affine} affine
+ * @param {Array<Point & Offset>} samples
+ * @returns {Point[]}
+ */
+export function getResiduals(affine, samples) {
+  return samples.map((sample) => {
+    const { x, y } = applyAffine(affine, sample);
+    return { x: sample.x - x, y: sample.y - y };
+  });
+}

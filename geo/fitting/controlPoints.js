@@ -62,16 +62,17 @@ function groupRepeatedPoints(controlPoints) {
   return indexGroups;
 }
 
-/**
- * Returns whether the coordinate pairs in `rows` lie on one line, or are all equal.
- *
- * @param {number[][]} rows
- */
-export function areCollinear(rows) {
+/** Returns whether the coordinate pairs in `rows` lie on one line, or are all equal. */
+function areCollinear(rows) {
   const [majorSpread, minorSpread] = new SingularValueDecomposition(
     new Matrix(rows).center('column'),
   ).diagonal;
   return minorSpread <= MIN_SPREAD_RATIO * majorSpread;
+}
+
+/** @param {Sample[]} samples */
+export function arePositionsCollinear(samples) {
+  return areCollinear(samples.map(({ eastM, northM }) => [eastM, northM]));
 }
 
 function validateSpread(samples) {
@@ -82,7 +83,7 @@ function validateSpread(samples) {
         `got ${samples.length}`,
     );
   }
-  if (areCollinear(samples.map(({ eastM, northM }) => [eastM, northM]))) {
+  if (arePositionsCollinear(samples)) {
     throw new CalibrationError(
       'collinear_points',
       'Control point positions (lat, lon) are collinear: add a point away from their line',

@@ -1,42 +1,171 @@
-import { Matrix, solve } from 'ml-matrix';
-import { applyAffine } from './affine.js';
+import { getDistancePx } from '../points.js';
+import { getMean } from '../statistics.js';
+import {
+  applyAffine,
+  applyInverseAffine,
+  fitAffine,
+  getDeterminant,
+  getResiduals,
+} from './affine.js';
+import { estimateModel, fitDistortion } from './distortion.js';
+import { evaluateKernel } from './kriging.js';
+
+/**
+ * @typedef {import('../points.js').Point} Point
+ * @typedef {import('./affine.js').Affine} Affine
+ * @typedef {import('./controlPoints.js').Sample} Sample
+ *
+ * @typedef {object} CorrectionNode One control point.
+ * @property {Point} point Its pixel.
+ * @property {Point} site Its position in the frame.
+ * @property {Point} weight Its kernel weight.
+ * @property {Point} noise The pixels by which the smooth distortion misses it.
+ * @property {number} radius The distance in the frame within which `noise` is added back.
+ *
+ * @typedef {object} Correction
+ * @property {Affine} frame Maps the local plane to the space in which distances are measured.
+ * @property {number} exponent
+ * @property {number} crossAxisWeight
+ * @property {Affine} trend The linear part of the distortion.
+ * @property {CorrectionNode[]} nodes
+ * @property {number} fadeStartM Distance from the origin at which the correction starts to fade.
+ * @property {number} fadeEndM Distance from the origin beyond which the correction is zero.
+ */
 
 const FADE_START_RADII = 1.5;
 const FADE_END_RADII = 4;
+// Spreading a displacement over twice its length changes the local scale by at most a half.
+const NOISE_RADIUS_RATIO = 2;
+const MIN_NODE_DISTANCE = 1e-15;
 
-/** Interpolates the residuals of `affine` at `samples` with the radial basis function r. */
-export function fitCorrection(samples, affine) {
-  const radiusM = Math.max(...samples.map(({ eastM, northM }) => Math.hypot(eastM, northM)));
-  const nodes = samples.map(({ eastM, northM }) => [eastM / radiusM, northM / radiusM]);
-  const trendRows = nodes.map((node) => [1, ...node]);
-  const system = new Matrix([
-    ...nodes.map(([u, v], index) => [
-      ...nodes.map((node) => Math.hypot(u - node[0], v - node[1])),
-      ...trendRows[index],
-    ]),
-    ...[0, 1, 2].map((column) => [...trendRows.map((row) => row[column]), 0, 0, 0]),
-  ]);
-  const residuals = samples.map((sample) => {
-    const { x, y } = applyAffine(affine, sample);
-    return [sample.x - x, sample.y - y];
-  });
-  const rows = solve(system, new Matrix([...residuals, [0, 0], [0, 0], [0, 0]])).to2DArray();
-  return { radiusM, nodes, weights: rows.slice(0, -3), trend: rows.slice(-3) };
+function getRootMeanSquare(values) {
+  return Math.sqrt(getMean(values.map((value) => value ** 2)));
 }
 
-/** Returns the pixel displacement that `correction` adds to the affine transform at an offset. */
-export function evaluateCorrection({ radiusM, nodes, weights, trend }, { eastM, northM }) {
-  const u = eastM / radiusM;
-  const v = northM / radiusM;
-  const ratio = (FADE_END_RADII - Math.hypot(u, v)) / (FADE_END_RADII - FADE_START_RADII);
+function getOriginDistanceM({ eastM, northM }) {
+  return Math.hypot(eastM, northM);
+}
+
+/**
+ * Returns the similarity transform that aligns the local plane with the image axes and gives
+ * `samples` a root mean square radius of 1.
+ *
+ * @param {Sample[]} samples
+ * @param {Affine} affine
+ * @returns {Affine}
+ */
+export function createFrame(samples, affine) {
+  const { east, north } = affine;
+  const handedness = getDeterminant(affine) > 0 ? 1 : -1;
+  const angle = Math.atan2(east.y - handedness * north.x, east.x + handedness * north.y);
+  const radiusM = getRootMeanSquare(samples.map(getOriginDistanceM));
+  const x = Math.cos(angle) / radiusM;
+  const y = Math.sin(angle) / radiusM;
+  return {
+    center: { x: 0, y: 0 },
+    east: { x, y },
+    north: { x: -handedness * y, y: handedness * x },
+  };
+}
+
+/**
+ * Fits the displacement that moves each of the `samples` from its `affine` pixel to its own.
+ *
+ * @param {Sample[]} samples
+ * @param {Affine} affine
+ * @returns {Correction}
+ */
+export function fitCorrection(samples, affine) {
+  const frame = createFrame(samples, affine);
+  const sites = samples.map((sample) => applyAffine(frame, sample));
+  const residuals = getResiduals(affine, samples);
+  const model = estimateModel(sites, residuals);
+  const distortion = fitDistortion(sites, residuals, model);
+
+  const remainders = samples.map((sample, index) => ({
+    ...sample,
+    x: residuals[index].x - distortion[index].displacement.x,
+    y: residuals[index].y - distortion[index].displacement.y,
+  }));
+  const trend = fitAffine(remainders);
+  const pixelsPerFrameUnit = getRootMeanSquare(
+    samples.map((sample) => getDistancePx(sample, affine.center)),
+  );
+  const nodes = getResiduals(trend, remainders).map((noise, index) => ({
+    point: { x: samples[index].x, y: samples[index].y },
+    site: sites[index],
+    weight: distortion[index].weight,
+    noise,
+    radius: (NOISE_RADIUS_RATIO * Math.hypot(noise.x, noise.y)) / pixelsPerFrameUnit,
+  }));
+
+  const radiusM = Math.max(...samples.map(getOriginDistanceM));
+  return {
+    frame,
+    exponent: model.exponent,
+    crossAxisWeight: model.crossAxisWeight,
+    trend,
+    nodes,
+    fadeStartM: FADE_START_RADII * radiusM,
+    fadeEndM: FADE_END_RADII * radiusM,
+  };
+}
+
+/** Returns a smoothstep from 1 at `fadeStartM` to 0 at `fadeEndM`. */
+function getFadeFactor({ fadeStartM, fadeEndM }, offset) {
+  const ratio = (fadeEndM - getOriginDistanceM(offset)) / (fadeEndM - fadeStartM);
   const fraction = Math.min(Math.max(ratio, 0), 1);
-  const fade = fraction * fraction * (3 - 2 * fraction);
-  let x = trend[0][0] + trend[1][0] * u + trend[2][0] * v;
-  let y = trend[0][1] + trend[1][1] * u + trend[2][1] * v;
-  nodes.forEach((node, index) => {
-    const distance = Math.hypot(u - node[0], v - node[1]);
-    x += weights[index][0] * distance;
-    y += weights[index][1] * distance;
-  });
-  return { x: x * fade, y: y * fade };
+  return fraction * fraction * (3 - 2 * fraction);
+}
+
+/**
+ * Returns the pixel displacement that `correction` adds to the affine transform at `offset`.
+ *
+ * @param {Correction} correction
+ * @param {import('../localPlane.js').Offset} offset
+ * @returns {Point}
+ */
+export function evaluateCorrection(correction, offset) {
+  const fadeFactor = getFadeFactor(correction, offset);
+  if (fadeFactor === 0) {
+    return { x: 0, y: 0 };
+  }
+  const { frame, exponent, crossAxisWeight, trend, nodes } = correction;
+  const { x, y } = applyAffine(frame, offset);
+  let { x: distortionX, y: distortionY } = applyAffine(trend, offset);
+  let noiseX = 0;
+  let noiseY = 0;
+  let totalNoiseWeight = 1;
+
+  for (const { site, weight, noise, radius } of nodes) {
+    const squaredX = (x - site.x) * (x - site.x);
+    const squaredY = (y - site.y) * (y - site.y);
+    distortionX += weight.x * evaluateKernel(squaredX + crossAxisWeight * squaredY, exponent);
+    distortionY += weight.y * evaluateKernel(squaredY + crossAxisWeight * squaredX, exponent);
+
+    if (squaredX + squaredY < radius * radius) {
+      // Inverse distance weighting: unbounded at the node, so that the node is matched exactly.
+      const noiseWeight = radius / (Math.sqrt(squaredX + squaredY) + MIN_NODE_DISTANCE) - 1;
+      noiseX += noiseWeight * noise.x;
+      noiseY += noiseWeight * noise.y;
+      totalNoiseWeight += noiseWeight;
+    }
+  }
+  return {
+    x: fadeFactor * (distortionX + noiseX / totalNoiseWeight),
+    y: fadeFactor * (distortionY + noiseY / totalNoiseWeight),
+  };
+}
+
+/**
+ * Returns the offsets of the control points, ordered by the distance of their pixels from `point`.
+ *
+ * @param {Correction} correction
+ * @param {Point} point
+ */
+export function listNodeOffsets({ frame, nodes }, point) {
+  return nodes
+    .map((node) => ({ site: node.site, distancePx: getDistancePx(node.point, point) }))
+    .sort((nodeA, nodeB) => nodeA.distancePx - nodeB.distancePx)
+    .map(({ site }) => applyInverseAffine(frame, site));
 }

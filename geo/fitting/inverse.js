@@ -1,43 +1,78 @@
 import { getDistancePx } from '../points.js';
+import { findMinimum } from '../statistics.js';
 import { applyInverseAffine } from './affine.js';
 
-const TOLERANCE_PX = 0.001;
-const MAX_ITERATION_COUNT = 50;
-const MIN_STEP_FRACTION = 2 ** -12;
-const DIFFERENCE_STEP_M = 0.0001;
+/**
+ * @typedef {import('../localPlane.js').Offset} Offset
+ * @typedef {import('../points.js').Point} Point
+ */
 
-function linearizeTransform(transform, { eastM, northM }) {
-  const center = transform({ eastM, northM });
-  const getSlope = ({ x, y }) => ({
-    x: (x - center.x) / DIFFERENCE_STEP_M,
-    y: (y - center.y) / DIFFERENCE_STEP_M,
-  });
-  return {
-    center,
-    east: getSlope(transform({ eastM: eastM + DIFFERENCE_STEP_M, northM })),
-    north: getSlope(transform({ eastM, northM: northM + DIFFERENCE_STEP_M })),
+const TOLERANCE_PX = 0.001;
+const MAX_ITERATION_COUNT = 40;
+const MIN_STEP_FRACTION = 1 / 16;
+const DIFFERENCE_STEP_M = 0.00001;
+
+function getNewtonStep(transform, { offset, projectedPoint }, point) {
+  const getSlope = (eastM, northM) => {
+    const { x, y } = transform({ eastM: offset.eastM + eastM, northM: offset.northM + northM });
+    return {
+      x: (x - projectedPoint.x) / DIFFERENCE_STEP_M,
+      y: (y - projectedPoint.y) / DIFFERENCE_STEP_M,
+    };
   };
+  const east = getSlope(DIFFERENCE_STEP_M, 0);
+  const north = getSlope(0, DIFFERENCE_STEP_M);
+  return applyInverseAffine({ center: projectedPoint, east, north }, point);
 }
 
-/** Finds the offset that `transform` maps to `point`, by damped Newton steps. */
-export function invertTransform(transform, point, initialOffset) {
-  let offset = initialOffset;
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
-    const errorPx = getDistancePx(transform(offset), point);
-    if (errorPx < TOLERANCE_PX) {
-      break;
-    }
-    const step = applyInverseAffine(linearizeTransform(transform, offset), point);
-    for (let fraction = 1; fraction >= MIN_STEP_FRACTION; fraction /= 2) {
-      const candidate = {
-        eastM: offset.eastM + fraction * step.eastM,
-        northM: offset.northM + fraction * step.northM,
-      };
-      if (getDistancePx(transform(candidate), point) < errorPx) {
-        offset = candidate;
-        break;
-      }
+/**
+ * Runs Newton's method, halving each step until it lowers the error. The shortest step is taken
+ * even if it does not, which moves the search off the crease of a fold.
+ */
+function searchFromOffset(transform, point, initialOffset) {
+  function evaluateOffset(offset) {
+    const projectedPoint = transform(offset);
+    return { offset, projectedPoint, errorPx: getDistancePx(projectedPoint, point) };
+  }
+
+  function takeStep(estimate, step, fraction) {
+    const nextEstimate = evaluateOffset({
+      eastM: estimate.offset.eastM + fraction * step.eastM,
+      northM: estimate.offset.northM + fraction * step.northM,
+    });
+    return nextEstimate.errorPx < estimate.errorPx || fraction <= MIN_STEP_FRACTION
+      ? nextEstimate
+      : takeStep(estimate, step, fraction / 2);
+  }
+
+  let estimate = evaluateOffset(initialOffset);
+  let bestEstimate = estimate;
+  for (let count = 0; count < MAX_ITERATION_COUNT && estimate.errorPx > TOLERANCE_PX; count += 1) {
+    estimate = takeStep(estimate, getNewtonStep(transform, estimate, point), 1);
+    if (estimate.errorPx < bestEstimate.errorPx) {
+      bestEstimate = estimate;
     }
   }
-  return offset;
+  return bestEstimate;
+}
+
+/**
+ * Finds an offset that `transform` maps to `point`, searching from each of the `initialOffsets` in
+ * turn until a search converges.
+ *
+ * @param {(offset: Offset) => Point} transform
+ * @param {Point} point
+ * @param {Offset[]} initialOffsets
+ * @returns {Offset}
+ */
+export function invertTransform(transform, point, initialOffsets) {
+  const estimates = [];
+  for (const initialOffset of initialOffsets) {
+    const estimate = searchFromOffset(transform, point, initialOffset);
+    if (estimate.errorPx <= TOLERANCE_PX) {
+      return estimate.offset;
+    }
+    estimates.push(estimate);
+  }
+  return findMinimum(estimates, ({ errorPx }) => errorPx).offset;
 }

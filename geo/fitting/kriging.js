@@ -1,0 +1,111 @@
+import { CholeskyDecomposition, Matrix, QrDecomposition } from 'ml-matrix';
+import { getSum } from '../statistics.js';
+
+/**
+ * Kriging (Gaussian process regression) with a linear trend, for one image axis.
+ *
+ * @typedef {import('../points.js').Point} Point
+ * @typedef {object} KernelShape
+ * @property {number} exponent 1 is rough, 2 is the thin-plate spline and 3 is the cubic spline.
+ * @property {number} crossAxisWeight Weight of the squared distance across the displacement's axis.
+ */
+
+// Nearly coincident sites have almost no kernel variance. Scaling it up to 1 would turn their
+// disagreement, which is noise, into a distortion of the whole map.
+const MIN_KERNEL_VARIANCE = 0.1;
+
+/**
+ * Returns the polyharmonic kernel (r^p - r^2) / (p - 2), whose limit at p = 2 is r^2 log r.
+ *
+ * @param {number} squaredDistance r^2
+ * @param {number} exponent p, which must not be exactly 2.
+ */
+export function evaluateKernel(squaredDistance, exponent) {
+  return (squaredDistance ** (exponent / 2) - squaredDistance) / (exponent - 2);
+}
+
+function createSymmetricMatrix(sites, getEntry) {
+  const matrix = Matrix.zeros(sites.length, sites.length);
+  for (let row = 0; row < sites.length; row += 1) {
+    for (let column = 0; column <= row; column += 1) {
+      const entry = getEntry(sites[row], sites[column]);
+      matrix.set(row, column, entry).set(column, row, entry);
+    }
+  }
+  return matrix;
+}
+
+/**
+ * Returns the operations on covariance matrices over `sites`.
+ *
+ * @param {Point[]} sites At least 4, not collinear.
+ */
+export function createKrigingSystem(sites) {
+  const trendBasis = new QrDecomposition(sites.map(({ x, y }) => [1, x, y])).orthogonalMatrix;
+  const transposedBasis = trendBasis.transpose();
+  const trendProjection = trendBasis.mmul(transposedBasis);
+  const degreesOfFreedom = sites.length - trendBasis.columns;
+
+  /**
+   * Returns the covariance of the residuals that a linear fit leaves: (I - P) C (I - P), where P is
+   * `trendProjection`. It is computed as C - T - T', so that rounding keeps it symmetric.
+   */
+  function removeTrend(covariance) {
+    const product = covariance.mmul(trendBasis);
+    const trendTerm = product.sub(trendProjection.mmul(product).div(2)).mmul(transposedBasis);
+    return trendTerm.add(trendTerm.transpose()).neg().add(covariance);
+  }
+
+  /**
+   * Returns the kernel matrix of the displacement along `axis` and the covariance of its residuals,
+   * both divided by `scale` so that the residuals have unit variance.
+   *
+   * @param {'x' | 'y'} axis
+   * @param {KernelShape} shape
+   */
+  function createKernel(axis, { exponent, crossAxisWeight }) {
+    const [weightX, weightY] = axis === 'x' ? [1, crossAxisWeight] : [crossAxisWeight, 1];
+    const matrix = createSymmetricMatrix(sites, (siteA, siteB) =>
+      evaluateKernel(
+        weightX * (siteA.x - siteB.x) ** 2 + weightY * (siteA.y - siteB.y) ** 2,
+        exponent,
+      ),
+    );
+    const covariance = removeTrend(matrix);
+    const scale = Math.max(covariance.trace() / degreesOfFreedom, MIN_KERNEL_VARIANCE);
+    return { matrix: matrix.div(scale), covariance: covariance.div(scale), scale };
+  }
+
+  /**
+   * Returns the covariance of independent noise. Residuals have no component along the trend, so
+   * adding `trendProjection` makes the matrix invertible and changes no solution.
+   *
+   * @param {number[]} variances
+   */
+  function createNoiseCovariance(variances) {
+    return removeTrend(Matrix.diag(variances)).add(trendProjection);
+  }
+
+  /**
+   * Solves for the kernel weights that explain `residuals`, the residuals of a linear fit.
+   *
+   * @param {Matrix} kernelCovariance
+   * @param {Matrix} noiseCovariance
+   * @param {number[]} residuals
+   */
+  function solveWeights(kernelCovariance, noiseCovariance, residuals) {
+    const cholesky = new CholeskyDecomposition(
+      Matrix.zeros(sites.length, sites.length).add(kernelCovariance).add(noiseCovariance),
+    );
+    const weights = cholesky.solve(Matrix.columnVector(residuals)).to1DArray();
+    return {
+      weights,
+      sumOfSquares: getSum(weights.map((weight, index) => weight * residuals[index])),
+      logDeterminant: 2 * getSum(cholesky.lowerTriangularMatrix.diag().map(Math.log)),
+      /** Returns, for each site, the inverse variance of its prediction from the other sites. */
+      getPrecisions: () => cholesky.solve(Matrix.eye(sites.length)).sub(trendProjection).diag(),
+    };
+  }
+
+  return { degreesOfFreedom, createKernel, createNoiseCovariance, solveWeights };
+}
