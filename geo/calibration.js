@@ -2,7 +2,12 @@
 import { applyAffine, applyInverseAffine, fitAffine, getResiduals } from './fitting/affine.js';
 import { CalibrationError } from './fitting/CalibrationError.js';
 import { prepareSamples } from './fitting/controlPoints.js';
-import { evaluateCorrection, fitCorrection, listNodeOffsets } from './fitting/correction.js';
+import {
+  evaluateCorrection,
+  fitCorrection,
+  listNodeOffsets,
+  removeNoise,
+} from './fitting/correction.js';
 import { invertTransform } from './fitting/inverse.js';
 import { createLocalPlane } from './localPlane.js';
 
@@ -110,4 +115,16 @@ export function fitCalibration(controlPoints) {
  */
 export function getAffineCalibration({ solution }) {
   return loadCalibration({ ...solution, correction: null });
+}
+
+/**
+ * Returns `calibration` without the local adjustments that match each control point exactly. Those
+ * follow the points' noise, not the drawing, so scale and direction are measured without them.
+ *
+ * @param {Calibration} calibration
+ * @returns {Calibration}
+ */
+export function getSmoothCalibration({ solution }) {
+  const correction = solution.correction && removeNoise(solution.correction);
+  return loadCalibration({ ...solution, correction });
 }

@@ -1,3 +1,4 @@
+import { getSmoothCalibration } from './calibration.js';
 import { listGridPoints } from './imageBounds.js';
 import { createLocalPlane } from './localPlane.js';
 import { getMedian } from './statistics.js';
@@ -7,7 +8,7 @@ import { getMedian } from './statistics.js';
  * @typedef {import('./localPlane.js').Position} Position
  */
 
-// The transform can have a cusp at a control point, so differences span several metres.
+// About the accuracy of a GPS fix: finer detail of the transform is never visible.
 const DIFFERENCE_STEP_M = 5;
 const SCALE_SAMPLES_PER_SIDE = 5;
 const MAX_SCALE_DEVIATION = 0.15;
@@ -49,7 +50,7 @@ function getScaleRange(calibration, position) {
  * @param {Position} position
  */
 export function getPixelsPerMeter(calibration, position) {
-  const [minScale, maxScale] = getScaleRange(calibration, position);
+  const [minScale, maxScale] = getScaleRange(getSmoothCalibration(calibration), position);
   return Math.sqrt(minScale * maxScale);
 }
 
@@ -60,7 +61,7 @@ export function getPixelsPerMeter(calibration, position) {
  * @param {Position} position
  */
 export function getNorthAngle(calibration, position) {
-  const { north } = getLocalAxes(calibration, position);
+  const { north } = getLocalAxes(getSmoothCalibration(calibration), position);
   return Math.atan2(north.x, -north.y);
 }
 
@@ -71,8 +72,9 @@ export function getNorthAngle(calibration, position) {
  * @param {{ widthPx: number, heightPx: number }} imageSize
  */
 export function hasUniformScale(calibration, imageSize) {
+  const smoothCalibration = getSmoothCalibration(calibration);
   const scales = listGridPoints(imageSize, SCALE_SAMPLES_PER_SIDE).flatMap((point) =>
-    getScaleRange(calibration, calibration.unprojectPoint(point)),
+    getScaleRange(smoothCalibration, smoothCalibration.unprojectPoint(point)),
   );
   const medianScale = getMedian(scales);
   const uniformScales = scales.filter(

@@ -19,3 +19,13 @@ export function getDistancePx(pointA, pointB) {
 export function getCrossProduct(start, end, point) {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
 }
+
+/**
+ * Returns the diagonal of the bounding box of `points`.
+ *
+ * @param {Point[]} points
+ */
+export function getExtentPx(points) {
+  const getRange = (values) => Math.max(...values) - Math.min(...values);
+  return Math.hypot(getRange(points.map(({ x }) => x)), getRange(points.map(({ y }) => y)));
+}

@@ -169,3 +169,13 @@ export function listNodeOffsets({ frame, nodes }, point) {
     .sort((nodeA, nodeB) => nodeA.distancePx - nodeB.distancePx)
     .map(({ site }) => applyInverseAffine(frame, site));
 }
+
+/**
+ * Returns the smooth distortion of `correction` alone.
+ *
+ * @param {Correction} correction
+ * @returns {Correction}
+ */
+export function removeNoise(correction) {
+  return { ...correction, nodes: correction.nodes.map((node) => ({ ...node, radius: 0 })) };
+}

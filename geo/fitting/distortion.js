@@ -24,6 +24,8 @@ const KERNEL_SHAPES = EXPONENTS.flatMap((exponent) =>
   CROSS_AXIS_WEIGHTS.map((crossAxisWeight) => ({ exponent, crossAxisWeight })),
 );
 
+// The time of an estimate grows with the cube of its site count, and three parameters need no more.
+const MAX_ESTIMATION_SITE_COUNT = 200;
 const SINGULAR_EXPONENT = 2;
 const SINGULARITY_MARGIN = 0.01;
 const STUDENT_T_DEGREES_OF_FREEDOM = 4;
@@ -87,14 +89,18 @@ function getPosteriorMeanModel(candidates) {
  * @returns {DistortionModel}
  */
 export function estimateModel(sites, residuals) {
-  const system = createKrigingSystem(sites);
+  const stride = Math.ceil(sites.length / MAX_ESTIMATION_SITE_COUNT);
+  const [sampledSites, sampledResiduals] = [sites, residuals].map((items) =>
+    items.filter((_, index) => index % stride === 0),
+  );
+  const system = createKrigingSystem(sampledSites);
   const noiseCovariances = NOISE_RATIOS.map((noiseRatio) =>
-    system.createNoiseCovariance(sites.map(() => noiseRatio)),
+    system.createNoiseCovariance(sampledSites.map(() => noiseRatio)),
   );
   const candidates = KERNEL_SHAPES.flatMap((shape) => {
     const kernels = AXES.map((axis) => system.createKernel(axis, shape));
     return NOISE_RATIOS.map((noiseRatio, index) => {
-      const solutions = solveAxes(system, kernels, noiseCovariances[index], residuals);
+      const solutions = solveAxes(system, kernels, noiseCovariances[index], sampledResiduals);
       return { ...shape, noiseRatio, logEvidence: getLogEvidence(system, solutions) };
     });
   });
@@ -138,16 +144,16 @@ export function fitDistortion(sites, residuals, model) {
 }
 
 /**
- * Measures how well `model` explains the residuals.
+ * Predicts each of the `pixels` from the others, under `model`.
  *
  * @param {Point[]} sites
- * @param {Point[]} residuals
+ * @param {Point[]} pixels
  * @param {DistortionModel} model
  * @returns {CrossValidation}
  */
-export function crossValidateModel(sites, residuals, model) {
+export function crossValidateModel(sites, pixels, model) {
   const system = createKrigingSystem(sites);
   const kernels = AXES.map((axis) => system.createKernel(axis, model));
   const noiseCovariance = system.createNoiseCovariance(sites.map(() => model.noiseRatio));
-  return crossValidate(system, solveAxes(system, kernels, noiseCovariance, residuals));
+  return crossValidate(system, solveAxes(system, kernels, noiseCovariance, pixels));
 }

@@ -35,6 +35,21 @@ function createSymmetricMatrix(sites, getEntry) {
   return matrix;
 }
 
+/** Returns the diagonal of the decomposed matrix's inverse, in a sixth of the inverse's time. */
+function getInverseDiagonal({ lowerTriangularMatrix: lower }) {
+  return Array.from({ length: lower.rows }, (_, column) => {
+    const inverseColumn = [1 / lower.get(column, column)];
+    for (let row = column + 1; row < lower.rows; row += 1) {
+      let sum = 0;
+      for (let index = 0; index < inverseColumn.length; index += 1) {
+        sum += lower.get(row, column + index) * inverseColumn[index];
+      }
+      inverseColumn.push(-sum / lower.get(row, row));
+    }
+    return Math.hypot(...inverseColumn) ** 2;
+  });
+}
+
 /**
  * Returns the operations on covariance matrices over `sites`.
  *
@@ -87,23 +102,28 @@ export function createKrigingSystem(sites) {
   }
 
   /**
-   * Solves for the kernel weights that explain `residuals`, the residuals of a linear fit.
+   * Solves for the kernel weights that explain what a linear fit leaves of `values`.
    *
    * @param {Matrix} kernelCovariance
    * @param {Matrix} noiseCovariance
-   * @param {number[]} residuals
+   * @param {number[]} values
    */
-  function solveWeights(kernelCovariance, noiseCovariance, residuals) {
+  function solveWeights(kernelCovariance, noiseCovariance, values) {
+    const trend = trendBasis.mmul(transposedBasis.mmul(Matrix.columnVector(values)));
+    const residuals = Matrix.columnVector(values).sub(trend);
     const cholesky = new CholeskyDecomposition(
       Matrix.zeros(sites.length, sites.length).add(kernelCovariance).add(noiseCovariance),
     );
-    const weights = cholesky.solve(Matrix.columnVector(residuals)).to1DArray();
+    const weights = cholesky.solve(residuals);
     return {
-      weights,
-      sumOfSquares: getSum(weights.map((weight, index) => weight * residuals[index])),
+      weights: weights.to1DArray(),
+      sumOfSquares: weights.dot(residuals),
       logDeterminant: 2 * getSum(cholesky.lowerTriangularMatrix.diag().map(Math.log)),
       /** Returns, for each site, the inverse variance of its prediction from the other sites. */
-      getPrecisions: () => cholesky.solve(Matrix.eye(sites.length)).sub(trendProjection).diag(),
+      getPrecisions: () =>
+        getInverseDiagonal(cholesky).map(
+          (entry, index) => entry - trendProjection.get(index, index),
+        ),
     };
   }
 

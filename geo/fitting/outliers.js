@@ -1,5 +1,6 @@
+import { getExtentPx } from '../points.js';
 import { findMinimum } from '../statistics.js';
-import { applyAffine, fitAffine, getResiduals } from './affine.js';
+import { applyAffine, fitAffine } from './affine.js';
 import { arePositionsCollinear } from './controlPoints.js';
 import { createFrame } from './correction.js';
 import { crossValidateModel } from './distortion.js';
@@ -23,13 +24,7 @@ const THRESHOLDS = {
 
 function crossValidateSamples(samples, frame) {
   const sites = samples.map((sample) => applyAffine(frame, sample));
-  return crossValidateModel(sites, getResiduals(fitAffine(samples), samples), DETECTION_MODEL);
-}
-
-/** Returns the diagonal of the bounding box of `samples`. */
-function getExtentPx(samples) {
-  const getRange = (values) => Math.max(...values) - Math.min(...values);
-  return Math.hypot(getRange(samples.map(({ x }) => x)), getRange(samples.map(({ y }) => y)));
+  return crossValidateModel(sites, samples, DETECTION_MODEL);
 }
 
 /** Measures each of the `suspects` against the `inliers`, and finds the least plausible inlier. */
