@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { colors } from '../styles/colors.js';
 import { radii, sizes, spacing } from '../styles/spacing.js';
-import { typography } from '../styles/typography.js';
+import { LIMITED_FONT_SCALE, typography } from '../styles/typography.js';
 import { PressableScale } from './PressableScale.js';
 
 const VARIANT_COLORS = {
@@ -50,7 +50,10 @@ export function Button({
     >
       <View style={[styles.content, isLoading && styles.hiddenContent]}>
         {Icon && <Icon color={color} size={isCompact ? sizes.smallIcon : sizes.icon} />}
-        <Text style={[isCompact ? typography.label : typography.button, styles.label, { color }]}>
+        <Text
+          maxFontSizeMultiplier={isCompact ? LIMITED_FONT_SCALE : undefined}
+          style={[isCompact ? typography.label : typography.button, styles.label, { color }]}
+        >
           {label}
         </Text>
       </View>

@@ -14,6 +14,7 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible.js';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
 import { useServices } from '../hooks/useServices.js';
 import { spacing } from '../styles/spacing.js';
+import { LIMITED_FONT_SCALE } from '../styles/typography.js';
 import { getCountry } from '../utils/countries.js';
 import { parsePhoneInput } from '../utils/phoneNumber.js';
 
@@ -70,6 +71,7 @@ export function PhoneNumberScreen({ navigation }) {
       {!isKeyboardVisible && (
         <InfoNote
           icon={ShieldCheck}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           message="Your location is never stored, sold or used for ads."
           style={!isNarrow && styles.paddedNote}
           title="Only the groups you choose see you."

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, Text, useWindowDimensions } from 'react-native';
 import { spacing } from '../../styles/spacing.js';
-import { typography } from '../../styles/typography.js';
+import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
 import { searchCountries } from '../../utils/countries.js';
 import { EmptyState } from '../EmptyState.js';
 import { PressableRow } from '../PressableRow.js';
@@ -24,7 +24,9 @@ function CountryRow({ country, isSelected, onPress }) {
         {country.flag}
       </Text>
       <Text style={styles.name}>{country.name}</Text>
-      <Text style={typography.bodyMuted}>{country.callingCode}</Text>
+      <Text maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={typography.bodyMuted}>
+        {country.callingCode}
+      </Text>
       <RadioIndicator isSelected={isSelected} />
     </PressableRow>
   );
@@ -79,6 +81,6 @@ const styles = StyleSheet.create({
   searchField: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.md },
   row: { paddingHorizontal: spacing.screenMargin },
   flag: { ...typography.body, fontSize: 24, lineHeight: 30 },
-  name: { ...typography.body, flex: 1 },
+  name: { ...typography.body, flex: 1, minWidth: 0 },
   emptyState: { padding: spacing.xxl },
 });

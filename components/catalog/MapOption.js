@@ -33,9 +33,7 @@ export function MapOption({ groupId, map, isSelected, onPress }) {
     >
       <MapThumbnail map={map} size={isNarrow ? 52 : 68} />
       <View style={styles.textColumn}>
-        <Text numberOfLines={2} style={typography.heading}>
-          {map.name}
-        </Text>
+        <Text style={typography.heading}>{map.name}</Text>
         <View style={styles.subtitleRow}>
           {users.length > 0 && !isNarrow && (
             <AvatarStack

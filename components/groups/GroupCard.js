@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useOwnShare } from '../../hooks/useOwnShare.js';
 import { colors } from '../../styles/colors.js';
 import { spacing } from '../../styles/spacing.js';
@@ -10,8 +10,12 @@ import { MapThumbnail } from '../catalog/MapThumbnail.js';
 import { PressableScale } from '../PressableScale.js';
 import { ShareStatusChip } from '../sharing/ShareStatusChip.js';
 
+/** With less room for the name, the status chip wraps to its own line. */
+const MIN_NAME_WIDTH = 110;
+
 /** A group in the list: a large card while the user shares with it, otherwise a compact one. */
 export function GroupCard({ group, thumbnailSize, onPress }) {
+  const { fontScale } = useWindowDimensions();
   const ownShare = useOwnShare(group.id);
   const isLarge = ownShare.isRunning;
   const memberCountText = formatCount(group.members.length, 'member');
@@ -26,7 +30,7 @@ export function GroupCard({ group, thumbnailSize, onPress }) {
       {isLarge && group.map && <MapThumbnail map={group.map} style={styles.cover} />}
       <View style={isLarge ? styles.largeDetails : styles.compactDetails}>
         <View style={styles.nameRow}>
-          <Text numberOfLines={3} style={styles.name}>
+          <Text numberOfLines={3} style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
             {group.name}
           </Text>
           <ShareStatusChip ownShare={ownShare} />
@@ -52,10 +56,11 @@ const styles = StyleSheet.create({
   largeDetails: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   nameRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  name: { ...typography.heading, flex: 1, minWidth: 0, textAlign: 'left' },
+  name: { ...typography.heading, flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: 'left' },
   membersRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   warning: { color: colors.warning },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useClockTimeFormat } from '../../hooks/useClockTimeFormat.js';
 import { colors } from '../../styles/colors.js';
 import { radii, spacing } from '../../styles/spacing.js';
-import { typography } from '../../styles/typography.js';
+import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
 import { Button } from '../Button.js';
 
 /** The timer of a running share, what its status means for friends, and the Stop button. */

@@ -1,3 +1,5 @@
+import path from 'node:path';
+import { DEV_DIRECTORY } from '../../dev/stack/paths.js';
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
 import { openGroup, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
@@ -77,4 +79,21 @@ test('map suggestion and chooser', async ({ addMember, openPhone, stack }) => {
 
   await page.getByRole('radio', { name: 'Larkhorn Pistes' }).click();
   await captureScreen(phone, 'chooser-confirmation');
+});
+
+test('map update', async ({ addMember, openPhone, publishMap }) => {
+  const phone = await openPhone({ displayName: 'Alex Sample', network: 'cellular' });
+  await phone.callService('maps.installMap', 'larkhorn');
+  await publishMap(path.join(DEV_DIRECTORY, 'maps', 'larkhorn'));
+  const friends = [await addMember('Maya Demo')];
+  const group = await createGroup(phone, { name: 'Ski week', mapId: 'larkhorn', friends });
+  await openGroup(phone.page, group);
+  await expect(phone.page.getByText('New map version')).toBeVisible();
+  await captureScreen(phone, 'update-banner');
+
+  await pressButton(phone.page, 'Choose a map');
+  await pressButton(phone.page, 'Browse catalog');
+  await pressButton(phone.page, 'Install: Larkby Expo Centre');
+  await phone.page.getByRole('button', { name: 'Update: Larkhorn' }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'catalog-for-group');
 });

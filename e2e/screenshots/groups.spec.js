@@ -135,4 +135,9 @@ test('group settings of a member', async ({ addMember, openPhone }) => {
   await pressButton(phone.page, 'Group settings');
   await pressButton(phone.page, 'Copy code');
   await captureScreen(phone, 'settings-member');
+
+  const { user } = await phone.getStoreState('session');
+  await creator.sendRequest('DELETE', `/groups/${group.id}/members/${user.id}`);
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'groups-removed-notice');
 });
