@@ -13,9 +13,17 @@ import {
   formatSize,
 } from './valueFormat.js';
 
-const MAX_DISTANCE_IN_DIAGONALS = 10;
+// Real illustrations that compress their outskirts reach about half of this.
+const MAX_DISTANCE_IN_DIAGONALS = 2.5;
 const MAX_RADIUS_M = 1_000_000;
 const MIN_COVERAGE_RATIO = 0.25;
+
+function formatOutlierAdvice(floorId, point) {
+  return (
+    'Look for a mistyped digit, a wrong sign or two exchanged rows. If the point is correct, add ' +
+    `"checkedPoints": [[${formatPoint(point)}]] to floor "${floorId}" in map.json`
+  );
+}
 
 export function checkPointsInImage(floor) {
   const { controlPoints, widthPx, heightPx } = floor;
@@ -30,10 +38,10 @@ export function checkPointsInImage(floor) {
 }
 
 /**
- * Finds positions many image sizes away from the rest, as a mistyped degree gives. Such a set looks
- * collinear to the fit, so the outlier test, which needs a fit, cannot name the point.
+ * Finds positions several image sizes away from the rest, as a mistyped degree gives. Unlike
+ * `findOutliers`, it works with 4 points and needs no fit, to which such a set can look collinear.
  */
-export function checkDistantPositions({ controlPoints, widthPx, heightPx }) {
+export function checkDistantPositions({ id, controlPoints, widthPx, heightPx }) {
   const centralPoint = findMinimum(controlPoints, (candidate) =>
     getSum(controlPoints.map((point) => getDistanceM(candidate, point))),
   );
@@ -50,7 +58,7 @@ export function checkDistantPositions({ controlPoints, widthPx, heightPx }) {
       message:
         `outlier: position ${formatPosition(point)} is ` +
         `${formatDistance(getDistanceM(centralPoint, point))} from the other points, which are ` +
-        `around ${formatPosition(centralPoint)}. Look for a mistyped digit or a wrong sign`,
+        `around ${formatPosition(centralPoint)}. ${formatOutlierAdvice(id, point)}`,
     }));
 }
 
@@ -98,7 +106,6 @@ export function describeOutlier({ id, controlPoints }, { index, errorPx, predict
   const message =
     `outlier: the other points put position ${formatPosition(point)} at pixel ` +
     `(${formatPoint(predictedPoint)}), ${formatPixels(errorPx)} from (${formatPoint(point)}). ` +
-    'Look for a mistyped digit or two exchanged rows. If the point is correct, add ' +
-    `"checkedPoints": [[${formatPoint(point)}]] to floor "${id}" in map.json`;
+    formatOutlierAdvice(id, point);
   return { location: point.location, message };
 }

@@ -170,7 +170,7 @@ const table = `
         <td class="numeric muted">{{affineMeters}}</td>
         {{/error}}
         {{#expectedError}}
-        {{^error}}<td colspan="4" class="muted">The fit needs this point</td>{{/error}}
+        {{^error}}<td colspan="4" class="muted">No estimate: the other points are collinear</td>{{/error}}
         {{/expectedError}}
         <td class="numeric">{{pixel}}</td>
         <td class="numeric"><a href="{{worldMapUrl}}">{{position}}</a></td>
