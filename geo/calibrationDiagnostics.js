@@ -22,6 +22,12 @@ import { getPolygonArea } from './polygons.js';
  * @property {number} errorM
  * @property {number} affineErrorPx
  * @property {number} affineErrorM
+ *
+ * @typedef {object} Outlier
+ * @property {number} index
+ * @property {import('./fitting/outliers.js').Severity} severity
+ * @property {Point} predictedPoint Where a fit without the outliers puts its position.
+ * @property {number} errorPx
  */
 
 const MAX_LEAVE_ONE_OUT_COUNT = 60;
@@ -95,13 +101,27 @@ export function getLeaveOneOutErrors(controlPoints) {
  * Finds the control points that the others contradict, except those with `isChecked`.
  *
  * @param {Array<ControlPoint & { isChecked?: boolean }>} controlPoints
- * @returns {Array<import('./fitting/outliers.js').Outlier & { index: number }>} In input order.
+ * @returns {Outlier[]} In input order.
  */
 export function findOutliers(controlPoints) {
-  return findOutlierSamples(prepareSamples(controlPoints).samples)
-    .flatMap(({ sample, ...outlier }) => sample.indexes.map((index) => ({ index, ...outlier })))
-    .filter(({ index }) => !controlPoints[index].isChecked)
-    .sort((outlierA, outlierB) => outlierA.index - outlierB.index);
+  const severitiesByIndex = new Map(
+    findOutlierSamples(prepareSamples(controlPoints).samples).flatMap(({ sample, severity }) =>
+      sample.indexes.map((index) => [index, severity]),
+    ),
+  );
+  if (severitiesByIndex.size === 0) {
+    return [];
+  }
+  const inliers = controlPoints.filter((_, index) => !severitiesByIndex.has(index));
+  const calibration = fitCalibration(inliers);
+  return controlPoints.flatMap((point, index) => {
+    const severity = severitiesByIndex.get(index);
+    if (!severity || point.isChecked) {
+      return [];
+    }
+    const predictedPoint = calibration.projectPosition(point);
+    return [{ index, severity, predictedPoint, errorPx: getDistancePx(predictedPoint, point) }];
+  });
 }
 
 /**

@@ -1,6 +1,7 @@
 /**
  * @typedef {'too_few_points' | 'too_many_points' | 'non_finite_value' | 'value_out_of_range'
- *   | 'conflicting_points' | 'coincident_points' | 'collinear_points' | 'unsupported_solution'
+ *   | 'conflicting_points' | 'coincident_points' | 'collinear_points' | 'singular_fit'
+ *   | 'unsupported_solution'
  * } CalibrationErrorCode
  */
 

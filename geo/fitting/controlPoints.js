@@ -1,6 +1,7 @@
 import { Matrix, SingularValueDecomposition } from 'ml-matrix';
 import { createLocalPlane, getCenterPosition } from '../localPlane.js';
 import { getDistancePx } from '../points.js';
+import { applyAffine, fitAffine } from './affine.js';
 import { CalibrationError } from './CalibrationError.js';
 
 /**
@@ -70,31 +71,45 @@ function areCollinear(rows) {
   return minorSpread <= MIN_SPREAD_RATIO * majorSpread;
 }
 
-/** @param {Sample[]} samples */
-export function arePositionsCollinear(samples) {
-  return areCollinear(samples.map(({ eastM, northM }) => [eastM, northM]));
+function arePixelsCollinear(points) {
+  return areCollinear(points.map(({ x, y }) => [x, y]));
 }
 
-function validateSpread(samples) {
+/**
+ * Returns the reason why `samples` determine no invertible transform, or null if they do.
+ *
+ * @param {Sample[]} samples
+ * @returns {CalibrationError | null}
+ */
+export function findDegeneracyError(samples) {
   if (samples.length < MIN_POINT_COUNT) {
-    throw new CalibrationError(
+    return new CalibrationError(
       'coincident_points',
       `Control points are coincident: at least ${MIN_POINT_COUNT} distinct points are required, ` +
         `got ${samples.length}`,
     );
   }
-  if (arePositionsCollinear(samples)) {
-    throw new CalibrationError(
+  if (areCollinear(samples.map(({ eastM, northM }) => [eastM, northM]))) {
+    return new CalibrationError(
       'collinear_points',
       'Control point positions (lat, lon) are collinear: add a point away from their line',
     );
   }
-  if (areCollinear(samples.map(({ x, y }) => [x, y]))) {
-    throw new CalibrationError(
+  if (arePixelsCollinear(samples)) {
+    return new CalibrationError(
       'collinear_points',
       'Control point pixels (x, y) are collinear or coincident: add a point away from their line',
     );
   }
+  const affine = fitAffine(samples);
+  if (arePixelsCollinear(samples.map((sample) => applyAffine(affine, sample)))) {
+    return new CalibrationError(
+      'singular_fit',
+      'The affine fit is singular, and maps every position onto one line: ' +
+        'look for exchanged or mistyped control points',
+    );
+  }
+  return null;
 }
 
 function validateCount(pointCount) {
@@ -126,6 +141,9 @@ export function prepareSamples(controlPoints) {
     const point = controlPoints[indexes[0]];
     return { x: point.x, y: point.y, ...plane.getOffset(point), indexes };
   });
-  validateSpread(samples);
+  const degeneracyError = findDegeneracyError(samples);
+  if (degeneracyError) {
+    throw degeneracyError;
+  }
   return { origin, samples };
 }

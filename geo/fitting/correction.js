@@ -8,7 +8,6 @@ import {
   getResiduals,
 } from './affine.js';
 import { estimateModel, fitDistortion } from './distortion.js';
-import { evaluateKernel } from './kriging.js';
 
 /**
  * @typedef {import('../points.js').Point} Point
@@ -82,19 +81,16 @@ export function fitCorrection(samples, affine) {
   const model = estimateModel(sites, residuals);
   const distortion = fitDistortion(sites, residuals, model);
 
-  const remainders = samples.map((sample, index) => ({
-    ...sample,
-    x: residuals[index].x - distortion[index].displacement.x,
-    y: residuals[index].y - distortion[index].displacement.y,
-  }));
-  const trend = fitAffine(remainders);
+  const trend = fitAffine(
+    samples.map((sample, index) => ({ ...sample, ...distortion[index].trend })),
+  );
   const pixelsPerFrameUnit = getRootMeanSquare(
     samples.map((sample) => getDistancePx(sample, affine.center)),
   );
-  const nodes = getResiduals(trend, remainders).map((noise, index) => ({
+  const nodes = distortion.map(({ weight, noise }, index) => ({
     point: { x: samples[index].x, y: samples[index].y },
     site: sites[index],
-    weight: distortion[index].weight,
+    weight,
     noise,
     radius: (NOISE_RADIUS_RATIO * Math.hypot(noise.x, noise.y)) / pixelsPerFrameUnit,
   }));
@@ -131,17 +127,22 @@ export function evaluateCorrection(correction, offset) {
     return { x: 0, y: 0 };
   }
   const { frame, exponent, crossAxisWeight, trend, nodes } = correction;
+  const halfExponent = exponent / 2;
   const { x, y } = applyAffine(frame, offset);
   let { x: distortionX, y: distortionY } = applyAffine(trend, offset);
   let noiseX = 0;
   let noiseY = 0;
   let totalNoiseWeight = 1;
 
-  for (const { site, weight, noise, radius } of nodes) {
-    const squaredX = (x - site.x) * (x - site.x);
-    const squaredY = (y - site.y) * (y - site.y);
-    distortionX += weight.x * evaluateKernel(squaredX + crossAxisWeight * squaredY, exponent);
-    distortionY += weight.y * evaluateKernel(squaredY + crossAxisWeight * squaredX, exponent);
+  // This runs for every position, without a JIT: an iterator or a call per node is measurable.
+  for (let index = 0; index < nodes.length; index += 1) {
+    const { site, weight, noise, radius } = nodes[index];
+    const deltaX = x - site.x;
+    const deltaY = y - site.y;
+    const squaredX = deltaX * deltaX;
+    const squaredY = deltaY * deltaY;
+    distortionX += weight.x * (squaredX + crossAxisWeight * squaredY) ** halfExponent;
+    distortionY += weight.y * (squaredY + crossAxisWeight * squaredX) ** halfExponent;
 
     if (squaredX + squaredY < radius * radius) {
       // Inverse distance weighting: unbounded at the node, so that the node is matched exactly.

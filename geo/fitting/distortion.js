@@ -114,8 +114,8 @@ export function estimateModel(sites, residuals) {
  * @param {Point[]} sites
  * @param {Point[]} residuals
  * @param {DistortionModel} model
- * @returns {Array<{ weight: Point, displacement: Point }>} For each site, its kernel weight and the
- *   sum of all weighted kernels there.
+ * @returns {Array<{ weight: Point, noise: Point, trend: Point }>} For each site, its kernel weight,
+ *   and the parts of its residual that are noise and linear trend.
  */
 export function fitDistortion(sites, residuals, model) {
   const system = createKrigingSystem(sites);
@@ -133,14 +133,19 @@ export function fitDistortion(sites, residuals, model) {
     );
   }
 
-  const [fitX, fitY] = solveWithNoise(noiseVariances).map(({ weights }, axisIndex) => ({
-    weights: weights.map((weight) => weight / kernels[axisIndex].scale),
-    displacements: kernels[axisIndex].matrix.mmul(Matrix.columnVector(weights)).to1DArray(),
-  }));
-  return sites.map((_, index) => ({
-    weight: { x: fitX.weights[index], y: fitY.weights[index] },
-    displacement: { x: fitX.displacements[index], y: fitY.displacements[index] },
-  }));
+  const [fitX, fitY] = solveWithNoise(noiseVariances).map(({ weights }, axisIndex) => {
+    const { matrix, scale } = kernels[axisIndex];
+    const kernelSums = matrix.mmul(Matrix.columnVector(weights)).div(scale).to1DArray();
+    return weights.map((weight, index) => {
+      const noise = weight * noiseVariances[index];
+      const trend = residuals[index][AXES[axisIndex]] - kernelSums[index] - noise;
+      return { weight: weight / scale, noise, trend };
+    });
+  });
+  return sites.map((_, index) => {
+    const joinAxes = (key) => ({ x: fitX[index][key], y: fitY[index][key] });
+    return { weight: joinAxes('weight'), noise: joinAxes('noise'), trend: joinAxes('trend') };
+  });
 }
 
 /**

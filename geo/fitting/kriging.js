@@ -6,23 +6,14 @@ import { getSum } from '../statistics.js';
  *
  * @typedef {import('../points.js').Point} Point
  * @typedef {object} KernelShape
- * @property {number} exponent 1 is rough, 2 is the thin-plate spline and 3 is the cubic spline.
+ * @property {number} exponent The p of the kernel r^p / (p - 2). 1 is rough and 3 is smooth; 2 is
+ *   excluded, and the limit there is the thin-plate spline.
  * @property {number} crossAxisWeight Weight of the squared distance across the displacement's axis.
  */
 
 // Nearly coincident sites have almost no kernel variance. Scaling it up to 1 would turn their
 // disagreement, which is noise, into a distortion of the whole map.
 const MIN_KERNEL_VARIANCE = 0.1;
-
-/**
- * Returns the polyharmonic kernel (r^p - r^2) / (p - 2), whose limit at p = 2 is r^2 log r.
- *
- * @param {number} squaredDistance r^2
- * @param {number} exponent p, which must not be exactly 2.
- */
-export function evaluateKernel(squaredDistance, exponent) {
-  return (squaredDistance ** (exponent / 2) - squaredDistance) / (exponent - 2);
-}
 
 function createSymmetricMatrix(sites, getEntry) {
   const matrix = Matrix.zeros(sites.length, sites.length);
@@ -72,23 +63,23 @@ export function createKrigingSystem(sites) {
   }
 
   /**
-   * Returns the kernel matrix of the displacement along `axis` and the covariance of its residuals,
-   * both divided by `scale` so that the residuals have unit variance.
+   * Returns the `matrix` of r^p for the displacement along `axis`, and the `covariance` of its
+   * residuals, which is divided by `scale` to have unit variance.
    *
    * @param {'x' | 'y'} axis
    * @param {KernelShape} shape
    */
   function createKernel(axis, { exponent, crossAxisWeight }) {
     const [weightX, weightY] = axis === 'x' ? [1, crossAxisWeight] : [crossAxisWeight, 1];
-    const matrix = createSymmetricMatrix(sites, (siteA, siteB) =>
-      evaluateKernel(
-        weightX * (siteA.x - siteB.x) ** 2 + weightY * (siteA.y - siteB.y) ** 2,
-        exponent,
-      ),
-    );
+    const matrix = createSymmetricMatrix(sites, (siteA, siteB) => {
+      const squaredX = weightX * (siteA.x - siteB.x) ** 2;
+      const squaredY = weightY * (siteA.y - siteB.y) ** 2;
+      return (squaredX + squaredY) ** (exponent / 2);
+    });
     const covariance = removeTrend(matrix);
-    const scale = Math.max(covariance.trace() / degreesOfFreedom, MIN_KERNEL_VARIANCE);
-    return { matrix: matrix.div(scale), covariance: covariance.div(scale), scale };
+    const variance = covariance.trace() / (exponent - 2) / degreesOfFreedom;
+    const scale = (exponent - 2) * Math.max(variance, MIN_KERNEL_VARIANCE);
+    return { matrix, covariance: covariance.div(scale), scale };
   }
 
   /**

@@ -1,25 +1,27 @@
 import { getExtentPx } from '../points.js';
 import { findMinimum } from '../statistics.js';
 import { applyAffine, fitAffine } from './affine.js';
-import { arePositionsCollinear } from './controlPoints.js';
+import { findDegeneracyError } from './controlPoints.js';
 import { createFrame } from './correction.js';
 import { crossValidateModel } from './distortion.js';
 
 /**
  * @typedef {import('./controlPoints.js').Sample} Sample
- * @typedef {object} Outlier
- * @property {'error' | 'warning'} severity
- * @property {import('../points.js').Point} predictedPoint Where the other points put it.
- * @property {number} errorPx
+ * @typedef {'error' | 'warning'} Severity
  */
 
 // The model is fixed, because an estimated one would adapt to the outliers.
 const DETECTION_MODEL = { exponent: 1.5, crossAxisWeight: 1 / 4, noiseRatio: 0.1 };
 const MAX_OUTLIER_COUNT = 4;
 const MIN_INLIER_COUNT = 4;
+// A miss has a severity if it exceeds every value of one of that severity's thresholds.
 const THRESHOLDS = {
-  error: { extentRatio: 0.12, standardDeviations: 8, inlierCount: 5 },
-  warning: { extentRatio: 0.03, standardDeviations: 7, inlierCount: MIN_INLIER_COUNT },
+  error: [
+    { extentRatio: 0.12, standardDeviations: 8, inlierCount: 5 },
+    // A mistyped position lies far from the others, where the standard deviation is large.
+    { extentRatio: 0.7, standardDeviations: 2, inlierCount: MIN_INLIER_COUNT },
+  ],
+  warning: [{ extentRatio: 0.03, standardDeviations: 7, inlierCount: MIN_INLIER_COUNT }],
 };
 
 function crossValidateSamples(samples, frame) {
@@ -35,7 +37,6 @@ function testPartition(inliers, suspects) {
     const { x, y, score } = crossValidateSamples([...inliers, sample], frame).errors.at(-1);
     return {
       sample,
-      predictedPoint: { x: sample.x - x, y: sample.y - y },
       errorPx: Math.hypot(x, y),
       standardDeviations: Math.sqrt(score / variance),
       inlierCount: inliers.length,
@@ -56,7 +57,7 @@ function listRemovalSteps(samples) {
   while (
     suspects.length <= MAX_OUTLIER_COUNT &&
     inliers.length >= MIN_INLIER_COUNT &&
-    !arePositionsCollinear(inliers)
+    !findDegeneracyError(inliers)
   ) {
     const { measurements, worstInlier } = testPartition(inliers, suspects);
     steps.push(measurements);
@@ -71,25 +72,22 @@ function listRemovalSteps(samples) {
  * both by a part of the map's extent and by many standard deviations.
  *
  * @param {Sample[]} samples
- * @returns {Array<Outlier & { sample: Sample }>}
+ * @returns {Array<{ sample: Sample, severity: Severity }>}
  */
 export function findOutlierSamples(samples) {
   const extentPx = getExtentPx(samples);
   const steps = listRemovalSteps(samples);
 
   function findGroup(severity) {
-    const threshold = THRESHOLDS[severity];
     const exceedsThreshold = ({ errorPx, standardDeviations, inlierCount }) =>
-      errorPx > threshold.extentRatio * extentPx &&
-      standardDeviations > threshold.standardDeviations &&
-      inlierCount >= threshold.inlierCount;
+      THRESHOLDS[severity].some(
+        (threshold) =>
+          errorPx > threshold.extentRatio * extentPx &&
+          standardDeviations > threshold.standardDeviations &&
+          inlierCount >= threshold.inlierCount,
+      );
     const group = steps.findLast((measurements) => measurements.every(exceedsThreshold)) ?? [];
-    return group.map(({ sample, predictedPoint, errorPx }) => ({
-      sample,
-      severity,
-      predictedPoint,
-      errorPx,
-    }));
+    return group.map(({ sample }) => ({ sample, severity }));
   }
 
   const errors = findGroup('error');
