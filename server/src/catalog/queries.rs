@@ -1,7 +1,11 @@
 use std::collections::BTreeSet;
 
-use diesel::prelude::*;
+use diesel::dsl::not;
 use diesel::sql_types::Text;
+use diesel::{
+    ExpressionMethods, OptionalExtension, QueryDsl, QueryResult, RunQueryDsl, SelectableHelper,
+    SqliteConnection, define_sql_function,
+};
 
 use super::models::{AreaRecord, FloorRecord, MapSummary, VenueMap};
 use super::search::{build_search_text, normalize_search_text};
@@ -21,18 +25,33 @@ pub fn search_summaries(
     offset: u32,
 ) -> QueryResult<Vec<MapSummary>> {
     let query = normalize_search_text(query);
-    let mut statement = maps::table.select(MapSummary::as_select()).into_boxed();
-    for word in query.split_whitespace().collect::<BTreeSet<_>>() {
-        statement = statement.filter(instr(maps::search_text, word).gt(0));
-    }
-    if !query.is_empty() {
-        statement = statement.order_by(instr(maps::search_text, &query).ne(1));
-    }
-    statement
-        .then_order_by((maps::search_text, maps::id))
+    // Two statements in index order are several times faster than one that sorts by rank.
+    let prefix_end = format!("{query}{}", char::MAX);
+    let starts_with_query = maps::search_text.between(&query, &prefix_end);
+    let sorted_summaries = maps::table
+        .select(MapSummary::as_select())
+        .order_by((maps::search_text, maps::id));
+
+    let mut page = sorted_summaries
+        .filter(starts_with_query)
         .limit(limit.into())
         .offset(offset.into())
-        .load(connection)
+        .load(connection)?;
+    let prefix_match_count: i64 = maps::table
+        .filter(starts_with_query)
+        .count()
+        .get_result(connection)?;
+
+    let mut other_matches = sorted_summaries
+        .filter(not(starts_with_query))
+        .limit(i64::from(limit) - page.len() as i64)
+        .offset((i64::from(offset) - prefix_match_count).max(0))
+        .into_boxed();
+    for word in query.split_whitespace().collect::<BTreeSet<_>>() {
+        other_matches = other_matches.filter(instr(maps::search_text, word).gt(0));
+    }
+    page.extend(other_matches.load::<MapSummary>(connection)?);
+    Ok(page)
 }
 
 pub fn list_summaries(connection: &mut SqliteConnection) -> QueryResult<Vec<MapSummary>> {

@@ -24,7 +24,7 @@ pub async fn get_ios_association(state: Data<AppState>) -> ApiResult<HttpRespons
     Ok(HttpResponse::Ok().json(json!({
         "applinks": {
             "details": [{
-                "appIDs": [format!("{team_id}.{}", config.ios_bundle_id)],
+                "appIDs": [format!("{team_id}.{}", config.app_id)],
                 "components": [{ "/": "/join/*" }],
             }],
         },
@@ -49,7 +49,7 @@ pub async fn get_android_association(state: Data<AppState>) -> ApiResult<HttpRes
         "relation": ["delegate_permission/common.handle_all_urls"],
         "target": {
             "namespace": "android_app",
-            "package_name": config.android_package,
+            "package_name": config.app_id,
             "sha256_cert_fingerprints": config.android_certificate_fingerprints,
         },
     }])))

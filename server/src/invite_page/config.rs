@@ -9,11 +9,11 @@ const FINGERPRINT_BYTE_COUNT: usize = 32;
 
 /// Identifies the operator's release builds of the app.
 pub struct AppLinkConfig {
+    /// The iOS bundle identifier and the Android package name.
+    pub app_id: String,
     pub ios_app_url: Option<Url>,
     pub ios_team_id: Option<String>,
-    pub ios_bundle_id: String,
     pub android_app_url: Option<Url>,
-    pub android_package: String,
     /// The SHA-256 fingerprints of the signing certificates, as `AB:CD:…`.
     pub android_certificate_fingerprints: Vec<String>,
 }
@@ -21,15 +21,12 @@ pub struct AppLinkConfig {
 impl AppLinkConfig {
     pub fn from_environment(environment: &Environment) -> Result<Self, ConfigError> {
         Ok(Self {
+            app_id: environment
+                .parse_optional("APP_ID", str::parse)?
+                .unwrap_or_else(|| DEFAULT_APP_ID.to_owned()),
             ios_app_url: environment.parse_optional("IOS_APP_URL", parse_http_url)?,
             ios_team_id: environment.parse_optional("IOS_TEAM_ID", parse_team_id)?,
-            ios_bundle_id: environment
-                .parse_optional("IOS_BUNDLE_ID", str::parse)?
-                .unwrap_or_else(|| DEFAULT_APP_ID.to_owned()),
             android_app_url: environment.parse_optional("ANDROID_APP_URL", parse_http_url)?,
-            android_package: environment
-                .parse_optional("ANDROID_PACKAGE", str::parse)?
-                .unwrap_or_else(|| DEFAULT_APP_ID.to_owned()),
             android_certificate_fingerprints: environment
                 .parse_optional("ANDROID_CERTIFICATE_FINGERPRINTS", parse_fingerprints)?
                 .unwrap_or_default(),

@@ -8,9 +8,9 @@ use askama::Template;
 
 use super::AppLinkConfig;
 use crate::error::{ApiError, ApiResult};
+use crate::groups::invite_code::CODE_LENGTH;
 use crate::state::AppState;
 
-const INVITE_CODE_LENGTH: usize = 8;
 const CONTENT_SECURITY_POLICY: &str = "default-src 'self'; base-uri 'none'; frame-ancestors 'none'";
 
 #[derive(Template)]
@@ -71,7 +71,7 @@ fn extract_invite_code(path_segment: &str) -> String {
     path_segment
         .chars()
         .filter(char::is_ascii_alphanumeric)
-        .take(INVITE_CODE_LENGTH)
+        .take(CODE_LENGTH)
         .map(|character| character.to_ascii_uppercase())
         .collect()
 }

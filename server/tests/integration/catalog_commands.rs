@@ -255,3 +255,28 @@ fn version_is_not_reused_after_a_removal() {
 
     assert_eq!(outcome.version, 2);
 }
+
+#[tokio::test]
+async fn group_remains_usable_after_its_map_is_removed() {
+    let app = TestApp::start().await;
+    MapPackage::new("festival").import_into(&app.data_directory);
+    let (group, creator, member) = app.create_group_of_two().await;
+    let map_choice = json!({ "mapId": "festival" });
+    creator
+        .client
+        .put(&group.build_path("map"), map_choice)
+        .await
+        .assert_status(200);
+
+    remove_map(&app.data_directory, "festival");
+
+    assert_eq!(
+        member.client.get(&group.path).await.expect_json()["map"],
+        json!(null)
+    );
+    member
+        .client
+        .put(&group.build_path("share"), json!({ "endsAt": null }))
+        .await
+        .assert_status(200);
+}

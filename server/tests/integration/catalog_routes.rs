@@ -108,6 +108,17 @@ async fn pages_are_in_alphabetical_order() {
 }
 
 #[tokio::test]
+async fn pages_continue_from_the_first_rank_into_the_second() {
+    let names = ["Park A", "Park B", "Park C", "City Park", "Deer Park"];
+    let app = start_with_maps(&names.map(|name| (name, "York"))).await;
+
+    for (index, expected_names) in names.chunks(2).enumerate() {
+        let query_string = format!("query=park&limit=2&offset={}", 2 * index);
+        assert_eq!(search_names(&app, &query_string).await, expected_names);
+    }
+}
+
+#[tokio::test]
 async fn search_rejects_parameters_out_of_range() {
     let app = TestApp::start().await;
     let long_query = format!("query={}", "a".repeat(101));

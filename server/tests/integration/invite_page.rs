@@ -25,6 +25,19 @@ async fn page_opens_the_app() {
 }
 
 #[tokio::test]
+async fn page_is_the_same_for_a_valid_and_an_invalid_code() {
+    let app = TestApp::start().await;
+    let creator = app.create_user("Ana").await;
+    let group = creator.create_group().await;
+    let page_while_valid = get_page(&app, &group.invite_code).await;
+
+    let path = group.build_path("invite");
+    creator.client.post(&path, json!({})).await.expect_json();
+
+    assert_eq!(get_page(&app, &group.invite_code).await, page_while_valid);
+}
+
+#[tokio::test]
 async fn page_ignores_case_and_punctuation_in_the_code() {
     let app = TestApp::start().await;
     assert_eq!(
@@ -96,7 +109,7 @@ async fn ios_association_covers_invite_links() {
 async fn android_association_has_normalized_fingerprints() {
     let fingerprints = format!("{}, {}", "0a".repeat(32), ["CD"; 32].join(":"));
     let app = TestApp::start_with_variables(&[
-        ("ANDROID_PACKAGE", "com.example.hereabouts"),
+        ("APP_ID", "com.example.hereabouts"),
         ("ANDROID_CERTIFICATE_FINGERPRINTS", &fingerprints),
     ])
     .await;
