@@ -1,5 +1,5 @@
 import { getAreaPosition } from '../dev/venueMaps.js';
-import { getButton, getMapTitle, getMarker, openGroup } from './support/actions.js';
+import { getButton, getMapTitle, getMarker, openGroup, pressButton } from './support/actions.js';
 import { expect, test } from './support/phonePair.js';
 
 const FIVE_MINUTES_MS = 5 * 60_000;
@@ -54,4 +54,20 @@ test('a phone in the background keeps sending, and reports its arrival', async (
 
   await expect(alex.page.getByText(`Noor Sample arrived at ${nextArea.name}`)).toBeVisible();
   await expect(getButton(alex.page, new RegExp(`^Noor Sample, ${nextArea.name}`))).toBeVisible();
+});
+
+test('a pressure drop moves a friend one floor up', async ({ openSharingPair }) => {
+  const { alex, noor } = await openSharingPair({
+    mapId: 'larkby-expo',
+    noorOptions: { pressureHpa: 1000 },
+  });
+  const friendRow = alex.page.getByTestId(`member-row-${await noor.getUserId()}`);
+  await pressButton(alex.page, '2 members');
+  await pressButton(noor.page, /on this floor/);
+  await expect(friendRow).toContainText('Ground');
+  await noor.callDevice('barometer.emitPressure', 1000);
+
+  await noor.setConditions({ pressureHpa: 999.5 });
+
+  await expect(friendRow).toContainText('Floor 1', { timeout: 30_000 });
 });

@@ -21,15 +21,22 @@ function AreaSelect({ onSelect }) {
     loadCatalogMaps(PROXY_URL).then(setVenueMaps);
   }, []);
 
+  function handleChange(event) {
+    const [mapId, areaId] = event.target.value.split('/');
+    const venueMap = venueMaps.find(({ id }) => id === mapId);
+    const area = venueMap.areas.find(({ id }) => id === areaId);
+    onSelect(getAreaPosition(venueMap, area));
+  }
+
   return (
     <label>
       Go to
-      <select onChange={(event) => onSelect(JSON.parse(event.target.value))} value="">
+      <select onChange={handleChange} value="">
         <option value="">A named area</option>
         {venueMaps.map((venueMap) => (
           <optgroup key={venueMap.id} label={venueMap.name}>
             {venueMap.areas.map((area) => (
-              <option key={area.id} value={JSON.stringify(getAreaPosition(venueMap, area))}>
+              <option key={area.id} value={`${venueMap.id}/${area.id}`}>
                 {area.name}
               </option>
             ))}
