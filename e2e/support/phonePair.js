@@ -27,12 +27,13 @@ export const test = baseTest.extend({
     });
   },
 
-  /** Like `openPhonePair`, and Noor shares from the map's first area, where Alex sees her. */
+  /** Like `openPhonePair`, and Noor shares from the map's first area, where Alex sees the marker. */
   async openSharingPair({ openPhonePair }, provide) {
     await provide(async ({ optionLabel = '1 h', ...options } = {}) => {
       const pair = await openPhonePair(options);
       const { alex, noor, venueMap } = pair;
-      await noor.setPosition(getAreaPosition(venueMap, venueMap.areas[0]));
+      const { lat, lon } = getAreaPosition(venueMap, venueMap.areas[0]);
+      await noor.setPosition({ lat, lon });
       await submitShareOption(noor.page, optionLabel);
       await expect(getMarker(alex.page, 'Noor Sample')).toBeVisible();
       return pair;
