@@ -8,7 +8,7 @@ import {
   listNodeOffsets,
   removeNoise,
 } from './fitting/correction.js';
-import { invertTransform } from './fitting/inverse.js';
+import { invertTransform, listDiscOffsets } from './fitting/inverse.js';
 import { createLocalPlane } from './localPlane.js';
 
 export { CalibrationError };
@@ -82,7 +82,8 @@ export function loadCalibration(solution) {
     }
     // Where the transform folds, a pixel has several positions: prefer the nearest control point's.
     const [nearestOffset, ...otherOffsets] = listNodeOffsets(correction, point);
-    const initialOffsets = [nearestOffset, affineOffset, ...otherOffsets];
+    const discOffsets = listDiscOffsets(correction.fadeEndM);
+    const initialOffsets = [nearestOffset, affineOffset, ...otherOffsets, ...discOffsets];
     return plane.getPosition(invertTransform(projectOffset, point, initialOffsets));
   }
 

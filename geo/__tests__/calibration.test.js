@@ -102,6 +102,15 @@ describe('fitCalibration', () => {
     expect(getMaxErrorPx(fitCalibration(points), points)).toBeLessThan(0.001);
   });
 
+  test("matches a point without noise that lies within a neighbour's noise radius", () => {
+    const lineOffsets = [-200, -100, 0, 100, 200].map((eastM) => ({ eastM, northM: 0 }));
+    const offsets = [...lineOffsets, { eastM: 0, northM: 5 }];
+    const exactPoints = createControlPoints(drawToScale, offsets, { lat: 0, lon: 0 });
+    const points = displacePixel(exactPoints, 2, { x: 100, y: 0 });
+
+    expect(getMaxErrorPx(fitCalibration(points), points)).toBeLessThan(0.001);
+  });
+
   test('ignores an exactly repeated point', () => {
     const { solution } = fitCalibration([...PERSPECTIVE_POINTS, PERSPECTIVE_POINTS[4]]);
 

@@ -35,6 +35,8 @@ const FADE_START_RADII = 1.5;
 const FADE_END_RADII = 4;
 // Spreading a displacement over twice its length changes the local scale by at most a half.
 const NOISE_RADIUS_RATIO = 2;
+// A point without noise still needs a radius, in which it outweighs its neighbours' noise.
+const MIN_NOISE_RADIUS_PX = 1;
 const MIN_NODE_DISTANCE = 1e-15;
 
 function getRootMeanSquare(values) {
@@ -43,6 +45,10 @@ function getRootMeanSquare(values) {
 
 function getOriginDistanceM({ eastM, northM }) {
   return Math.hypot(eastM, northM);
+}
+
+function getNoiseRadiusPx({ x, y }) {
+  return Math.max(NOISE_RADIUS_RATIO * Math.hypot(x, y), MIN_NOISE_RADIUS_PX);
 }
 
 /**
@@ -92,7 +98,7 @@ export function fitCorrection(samples, affine) {
     site: sites[index],
     weight,
     noise,
-    radius: (NOISE_RADIUS_RATIO * Math.hypot(noise.x, noise.y)) / pixelsPerFrameUnit,
+    radius: getNoiseRadiusPx(noise) / pixelsPerFrameUnit,
   }));
 
   const radiusM = Math.max(...samples.map(getOriginDistanceM));

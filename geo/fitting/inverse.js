@@ -11,6 +11,8 @@ const TOLERANCE_PX = 0.001;
 const MAX_ITERATION_COUNT = 40;
 const MIN_STEP_FRACTION = 1 / 16;
 const DIFFERENCE_STEP_M = 0.00001;
+const DISC_OFFSET_COUNT = 32;
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 function getNewtonStep(transform, { offset, projectedPoint }, point) {
   const getSlope = (eastM, northM) => {
@@ -75,4 +77,18 @@ export function invertTransform(transform, point, initialOffsets) {
     estimates.push(estimate);
   }
   return findMinimum(estimates, ({ errorPx }) => errorPx).offset;
+}
+
+/**
+ * Returns initial offsets that cover a disc around the origin.
+ *
+ * @param {number} radiusM
+ * @returns {Offset[]}
+ */
+export function listDiscOffsets(radiusM) {
+  return Array.from({ length: DISC_OFFSET_COUNT }, (_, index) => {
+    const distanceM = (radiusM * (index + 0.5)) / DISC_OFFSET_COUNT;
+    const angle = index * GOLDEN_ANGLE;
+    return { eastM: distanceM * Math.cos(angle), northM: distanceM * Math.sin(angle) };
+  });
 }
