@@ -19,6 +19,7 @@ export function useCodeVerification(phoneNumber, clearEntry) {
     getDeadlineMs(RESEND_DELAY_SECONDS),
   );
   const [isResent, setIsResent] = useState(false);
+  const [refusalCount, setRefusalCount] = useState(0);
 
   const verification = useAsyncAction(async (code) => {
     try {
@@ -26,6 +27,7 @@ export function useCodeVerification(phoneNumber, clearEntry) {
     } catch (error) {
       if (isCodeRefusal(error)) {
         device.haptics.playFeedback('error');
+        setRefusalCount((count) => count + 1);
         clearEntry();
       }
       throw error;
@@ -48,6 +50,7 @@ export function useCodeVerification(phoneNumber, clearEntry) {
   return {
     verification,
     isCodeRefused: isCodeRefusal(verification.error),
+    refusalCount,
     resend,
     resendAvailableAtMs,
     isResent,

@@ -31,6 +31,12 @@ export function CatalogScreen({ navigation, route }) {
     }
   }
 
+  function returnToGroup() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <>
       <Screen isCovered={dialog !== null}>
@@ -52,7 +58,7 @@ export function CatalogScreen({ navigation, route }) {
       </Screen>
       <ChangeMapDialog
         groupId={groupId}
-        onChanged={navigation.goBack}
+        onChanged={returnToGroup}
         onClose={() => setDialog(null)}
         venueMap={dialog?.kind === 'use' ? dialog.map : null}
       />

@@ -12,11 +12,13 @@ import { useCodeVerification } from '../hooks/useCodeVerification.js';
 import { typography } from '../styles/typography.js';
 import { formatPhoneNumber } from '../utils/phoneNumber.js';
 
+const EXPIRY_HINT = 'A code works for 10 minutes and 5 tries. After that, resend it.';
+
 export function VerificationCodeScreen({ navigation, route }) {
   const { phoneNumber } = route.params;
   const inputRef = useRef(null);
   const [code, setCode] = useState('');
-  const { verification, isCodeRefused, resend, resendAvailableAtMs, isResent } =
+  const { verification, isCodeRefused, refusalCount, resend, resendAvailableAtMs, isResent } =
     useCodeVerification(phoneNumber, clearEntry);
 
   function clearEntry() {
@@ -69,7 +71,10 @@ export function VerificationCodeScreen({ navigation, route }) {
           onChangeCode={handleChangeCode}
         />
         {isCodeRefused ? (
-          <ErrorMessage message="That code didn’t match. Try again." />
+          <ErrorMessage
+            hint={refusalCount > 1 ? EXPIRY_HINT : null}
+            message="That code didn’t match. Try again."
+          />
         ) : (
           <ErrorMessage error={verification.error ?? resend.error} />
         )}

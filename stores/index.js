@@ -29,6 +29,7 @@ import { createStore } from 'zustand/vanilla';
  * @typedef {object} PendingStop
  * @property {string | null} sessionId null when the device does not know the server's session.
  * @property {number} stoppedAtMs
+ * @property {boolean} isOtherDevice Whether the share runs on another device, which goes on sending.
  */
 
 // Every time in a store is server time, in milliseconds since the Unix epoch.

@@ -2,11 +2,15 @@ import { selectMember } from './selectors.js';
 
 function selectOtherDeviceShare(group, userId, { pendingStopsByGroupId }) {
   const session = selectMember(group, userId)?.shareSession;
-  // The server still reports a session as active until it has received the stop.
-  if (session?.state !== 'active' || group.id in pendingStopsByGroupId) {
+  const pendingStop = pendingStopsByGroupId[group?.id];
+  // The server reports this device's session as active until it has received the stop.
+  if (session?.state !== 'active' || (pendingStop && !pendingStop.isOtherDevice)) {
     return null;
   }
-  return { status: 'otherDevice', endsAtMs: session.endsAt && Date.parse(session.endsAt) };
+  return {
+    status: pendingStop ? 'otherDeviceStopping' : 'otherDevice',
+    endsAtMs: session.endsAt && Date.parse(session.endsAt),
+  };
 }
 
 /**

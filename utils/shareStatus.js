@@ -13,6 +13,11 @@ const PRESENTATIONS_BY_STATUS = {
     statusText: 'On other phone',
     explanation: 'Your other phone is sending your position.',
   },
+  otherDeviceStopping: {
+    tone: 'warning',
+    statusText: 'Stopping',
+    explanation: 'Your other phone keeps sharing until this one is online.',
+  },
   waitingForGps: {
     tone: 'warning',
     statusText: 'Waiting for GPS',

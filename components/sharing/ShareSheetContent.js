@@ -1,5 +1,5 @@
 import Radio from 'lucide-react-native/icons/radio';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useClockTimeFormat } from '../../hooks/useClockTimeFormat.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
@@ -25,6 +25,15 @@ export function ShareSheetContent({ groupId, onClose }) {
   const [selectedOptionId, setSelectedOptionId] = useState(ownShare.optionId);
   const option = options.find(({ id }) => id === selectedOptionId) ?? options[0];
 
+  // After a slow request the host may be showing another sheet, which must stay open.
+  const onCloseRef = useRef(null);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+
   const start = useAsyncAction(async () => {
     try {
       await sharing.startSharing(groupId, option.id);
@@ -33,19 +42,19 @@ export function ShareSheetContent({ groupId, onClose }) {
         throw error;
       }
       // Closing uncovers `LocationBanner`, which names the cause and links to Settings.
-      onClose();
+      onCloseRef.current?.();
       return;
     }
     // After an offline start the sheet stays open, to explain that nobody sees the user yet.
     if (stores.sharing.getState().sharesByGroupId[groupId]?.status !== 'pending') {
       device.haptics.playFeedback('success');
-      onClose();
+      onCloseRef.current?.();
     }
   });
 
   const stop = useAsyncAction(async () => {
     await sharing.stopSharing(groupId);
-    onClose();
+    onCloseRef.current?.();
   });
 
   function handleSelectOption(optionId) {

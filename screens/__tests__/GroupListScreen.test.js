@@ -88,6 +88,34 @@ test('shows a share as off at once when it is stopped offline', async () => {
   expect(screen.getByText('Off')).toBeOnTheScreen();
 });
 
+test('keeps a share off when it is stopped twice offline', async () => {
+  const group = server.addGroup({ members: [user] });
+  const { sharing } = await renderApp(server, { user });
+  await performAction(() => sharing.startSharing(group.id, 'oneHour'));
+  await performAction(() => server.setNetworkMode('down'));
+  await performAction(() => sharing.stopSharing(group.id));
+  await performAction(() => sharing.stopSharing(group.id));
+  expect(screen.getByText('Off')).toBeOnTheScreen();
+});
+
+test('says that another device keeps sharing while its stop cannot be sent', async () => {
+  const group = server.addGroup({ members: [user] });
+  server.startShare(group.id, user.id);
+  const { sharing } = await renderApp(server, { user });
+  await performAction(() => server.setNetworkMode('down'));
+  await performAction(() => sharing.stopSharing(group.id));
+  expect(screen.getByText(/Your other phone keeps sharing/)).toBeOnTheScreen();
+});
+
+test('shows a share as off when its stop is confirmed without the relay', async () => {
+  const group = server.addGroup({ members: [user] });
+  const { sharing } = await renderApp(server, { user });
+  await performAction(() => sharing.startSharing(group.id, 'oneHour'));
+  await performAction(server.closeConnections);
+  await performAction(() => sharing.stopSharing(group.id));
+  expect(screen.getByText('Off')).toBeOnTheScreen();
+});
+
 test('keeps the groups under the offline banner', async () => {
   server.addGroup({ members: [user] });
   await renderApp(server, { user });

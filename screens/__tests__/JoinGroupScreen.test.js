@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   enterText,
   finishTransitions,
@@ -62,6 +63,14 @@ test('says when the group is full', async () => {
   server.failNextRequest(JOIN_REQUEST, { code: 'group_full' });
   await submitCode(group.inviteCode);
   expect(screen.getByText('Group is full')).toBeOnTheScreen();
+});
+
+test('hides the scan button to make room for the keyboard', async () => {
+  const eventName = Platform.select({ ios: 'keyboardWillShow', android: 'keyboardDidShow' });
+  const endCoordinates = { screenX: 0, screenY: 400, width: 390, height: 300 };
+  await performAction(() => DeviceEventEmitter.emit(eventName, { endCoordinates }));
+  expect(screen.queryByRole('button', { name: 'Scan QR' })).toBeNull();
+  await performAction(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates }));
 });
 
 test('joins with a scanned invite', async () => {

@@ -34,6 +34,12 @@ test('clears a wrong code and says so', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('That code didn’t match. Try again.');
 });
 
+test('explains the limits of a code after a second refusal', async () => {
+  await enterText('Verification code', '000000');
+  await enterText('Verification code', '111111');
+  expect(screen.getByRole('alert')).toHaveTextContent(/10 minutes and 5 tries/);
+});
+
 test('plays the error haptic for a wrong code', async () => {
   await enterText('Verification code', '000000');
   expect(device.haptics.getPlayedFeedback()).toEqual(['error']);

@@ -78,14 +78,32 @@ export function createLocalShares(dependencies) {
     });
   }
 
-  function queueStop(groupId, sessionId) {
-    const stop = { sessionId, stoppedAtMs: clock.getTimeMs() };
+  function queueStop(groupId, sessionId, { isOtherDevice = false } = {}) {
+    const stop = { sessionId, stoppedAtMs: clock.getTimeMs(), isOtherDevice };
     setEntry(stores.sharing, 'pendingStopsByGroupId', groupId, stop);
+  }
+
+  /** Records a stop in the stored group, which receives no update while the relay is down. */
+  function confirmStop(groupId, sessionId) {
+    const group = stores.groups.getState().groupsById[groupId];
+    const isStopped = ({ shareSession }) =>
+      shareSession?.id === sessionId && shareSession.state === 'active';
+    if (group?.members.some(isStopped)) {
+      const members = group.members.map((member) =>
+        isStopped(member)
+          ? { ...member, shareSession: { ...member.shareSession, state: 'stopped' } }
+          : member,
+      );
+      setEntry(stores.groups, 'groupsById', groupId, { ...group, members });
+    }
   }
 
   /** Ends a share at the user's request, including one that runs on their other device. */
   function stopShare(groupId) {
-    queueStop(groupId, getShare(groupId)?.sessionId ?? null);
+    const share = getShare(groupId);
+    const pendingStop = stores.sharing.getState().pendingStopsByGroupId[groupId];
+    const isOtherDevice = !share && (pendingStop?.isOtherDevice ?? true);
+    queueStop(groupId, share?.sessionId ?? null, { isOtherDevice });
     removeShare(groupId);
     return endNotifier.cancelEndNotice(groupId);
   }
@@ -147,6 +165,7 @@ export function createLocalShares(dependencies) {
     confirmShare,
     stopShare,
     queueStop,
+    confirmStop,
     endShare,
     endExpiredShares,
     updateStatuses,

@@ -15,7 +15,7 @@ async function findStoppedSessionId(api, { userId, groupId, stoppedAtMs }) {
 /**
  * Ends on the server the session that the user stopped, and never a newer one. Without a
  * `sessionId`, as after a lost response to the start, that session is found by its start time.
- * Rejects only when the stop must be sent again.
+ * Resolves to the id of the ended session, or null. Rejects only when the stop must be sent again.
  */
 export async function sendStop(api, stop) {
   try {
@@ -23,9 +23,11 @@ export async function sendStop(api, stop) {
     if (sessionId) {
       await api.stopSession(stop.groupId, sessionId);
     }
+    return sessionId;
   } catch (error) {
     if (!isRefusal(error)) {
       throw error;
     }
+    return null;
   }
 }

@@ -39,7 +39,8 @@ export function createSessionSync({ stores, api, shares }) {
 
     const stop = getPendingStops()[groupId];
     if (stop) {
-      await sendStop(api, { userId: stores.session.getState().user.id, groupId, ...stop });
+      const userId = stores.session.getState().user.id;
+      shares.confirmStop(groupId, await sendStop(api, { userId, groupId, ...stop }));
       if (getPendingStops()[groupId] === stop) {
         removeStop(groupId);
       }

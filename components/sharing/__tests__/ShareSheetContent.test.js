@@ -78,6 +78,15 @@ test('says that friends cannot see a share started offline', async () => {
   expect(screen.getByText(/Friends can’t see you yet/)).toBeOnTheScreen();
 });
 
+test('leaves another sheet open when a slow start completes', async () => {
+  const releaseResponse = server.holdNextResponse('PUT /groups/:groupId/share');
+  await pressButton('Share until 17:00');
+  await pressButton('Close');
+  await pressButton(/members/i);
+  await performAction(releaseResponse);
+  expect(screen.getByRole('header', { name: '2 members' })).toBeOnTheScreen();
+});
+
 describe('status', () => {
   test('is "Waiting for GPS" before the first fix', async () => {
     await pressButton('Share until 17:00');
