@@ -1,7 +1,7 @@
-import { markerSizes } from '../styles/markers.js';
+import { edgeArrowSizes, markerSizes } from '../styles/markers.js';
 import { clusterArrows, clusterMarkers, getDiscRowRect } from './clusters.js';
-import { isMarkerInView } from './edgeArrows.js';
-import { createCenteredRect, isOverlappingAny } from './rects.js';
+import { getDialCenter, isMarkerInView } from './edgeArrows.js';
+import { createCenteredRect, getRectCenter, isOverlappingAny } from './rects.js';
 import { toScreenPoint } from './viewport.js';
 
 /**
@@ -11,6 +11,7 @@ import { toScreenPoint } from './viewport.js';
  * @property {import('./rects.js').Point} point In image pixels.
  * @property {boolean} isOnMap False beyond the image and its margin.
  * @property {boolean} [isOwn] On the map the user is a dot, which joins no cluster.
+ * @property {boolean} [isMeetingPoint]
  * @property {number} labelWidth An estimate, in points.
  *
  * @typedef {'below' | 'above' | 'hidden'} LabelPlacement
@@ -18,6 +19,8 @@ import { toScreenPoint } from './viewport.js';
 
 // The "+N" that follows the name in a cluster's label.
 const COUNT_SUFFIX_WIDTH = 22;
+// An overlap of this many points hides no initials.
+const OVERLAP_TOLERANCE = 8;
 
 function getItemIds(cluster) {
   return cluster.items.map((item) => item.id);
@@ -25,25 +28,44 @@ function getItemIds(cluster) {
 
 function getLabelRect({ screenPoint, items }, placement) {
   const { headCenterOffset, headDiameter, labelGap, labelHeight } = markerSizes;
-  const distanceY = labelGap + labelHeight / 2;
+  const isCluster = items.length > 1;
+  // In a cluster, the meeting point's label is stacked on the members'.
+  const height = labelHeight * (isCluster && items.some((item) => item.isMeetingPoint) ? 2 : 1);
+  const width = items[0].labelWidth + (isCluster ? COUNT_SUFFIX_WIDTH : 0);
+  const distanceY = labelGap + height / 2;
   const headTop = screenPoint.y - headCenterOffset - headDiameter / 2;
   const y = placement === 'below' ? screenPoint.y + distanceY : headTop - distanceY;
-  const width = items[0].labelWidth + (items.length > 1 ? COUNT_SUFFIX_WIDTH : 0);
-  return createCenteredRect({ x: screenPoint.x, y }, width, labelHeight);
+  return createCenteredRect({ x: screenPoint.x, y }, width, height);
 }
 
-/** Puts each label below its tip, or else above its head, where it covers nothing else. */
-function placeLabels(clusters, reservedRects) {
-  const occupiedRects = [...reservedRects, ...clusters.map(getDiscRowRect)];
+/** An arrow goes without its label where that would cover a marker's disc. */
+function placeArrowParts({ rect, side }, discRects) {
+  const { dialDiameter } = edgeArrowSizes;
+  const dialCenter = getDialCenter(getRectCenter(rect), side);
+  const dialRect = createCenteredRect(dialCenter, dialDiameter, dialDiameter);
+  const labelRect =
+    side === 'bottom' ? { ...rect, bottom: dialRect.top } : { ...rect, top: dialRect.bottom };
+  const hasLabel = !isOverlappingAny(
+    expandRect(labelRect, -OVERLAP_TOLERANCE, -OVERLAP_TOLERANCE),
+    discRects,
+  );
+  return { hasLabel, rects: hasLabel ? [dialRect, labelRect] : [dialRect] };
+}
+
+/**
+ * Puts each label below its tip, or else above its head. It never overlaps `blockedRects` or another
+ * label, and overlaps `avoidedRects` only if it would otherwise be hidden.
+ */
+function placeLabels(clusters, blockedRects, avoidedRects) {
+  const occupiedRects = [...blockedRects];
   return clusters.map((cluster) => {
-    for (const placement of ['below', 'above']) {
-      const labelRect = getLabelRect(cluster, placement);
-      if (!isOverlappingAny(labelRect, occupiedRects)) {
-        occupiedRects.push(labelRect);
-        return placement;
-      }
-    }
-    return 'hidden';
+    const options = ['below', 'above']
+      .map((placement) => ({ placement, rect: getLabelRect(cluster, placement) }))
+      .filter(({ rect }) => !isOverlappingAny(rect, occupiedRects));
+    const option = options.find(({ rect }) => !isOverlappingAny(rect, avoidedRects)) ?? options[0];
+    if (!option) return 'hidden';
+    occupiedRects.push(option.rect);
+    return option.placement;
   });
 }
 
@@ -56,7 +78,7 @@ function placeLabels(clusters, reservedRects) {
  * @param {import('./edgeArrows.js').ClearRegion} region
  * @returns {{
  *   markers: { itemIds: string[], isInView: boolean, labelPlacement: LabelPlacement }[],
- *   arrows: { itemIds: string[], side: import('./edgeArrows.js').Side }[],
+ *   arrows: { itemIds: string[], side: import('./edgeArrows.js').Side, hasLabel: boolean }[],
  * }}
  */
 export function layOutMarkers(items, viewport, region) {
@@ -71,16 +93,21 @@ export function layOutMarkers(items, viewport, region) {
     ...clusters.filter((cluster) => !visibleClusters.includes(cluster)),
     ...listClusters((item) => !item.isOnMap),
   ];
-  const arrows = clusterArrows(unseenClusters, region, visibleClusters.map(getDiscRowRect));
+  const discRects = visibleClusters.map(getDiscRowRect);
+  const arrows = clusterArrows(unseenClusters, region, discRects).map((arrow) => ({
+    ...arrow,
+    ...placeArrowParts(arrow, discRects),
+  }));
 
   const { ownDotDiameter } = markerSizes;
   const ownDotRects = listClusters((item) => item.isOnMap && item.isOwn).map(({ screenPoint }) =>
     createCenteredRect(screenPoint, ownDotDiameter, ownDotDiameter),
   );
-  const placements = placeLabels(visibleClusters, [
-    ...ownDotRects,
-    ...arrows.map((arrow) => arrow.rect),
-  ]);
+  const placements = placeLabels(
+    visibleClusters,
+    [...discRects, ...arrows.flatMap((arrow) => arrow.rects)],
+    [...ownDotRects, ...region.controlRects],
+  );
 
   return {
     markers: clusters.map((cluster) => ({
@@ -88,6 +115,10 @@ export function layOutMarkers(items, viewport, region) {
       isInView: visibleClusters.includes(cluster),
       labelPlacement: placements[visibleClusters.indexOf(cluster)] ?? 'below',
     })),
-    arrows: arrows.map((arrow) => ({ itemIds: getItemIds(arrow), side: arrow.side })),
+    arrows: arrows.map((arrow) => ({
+      itemIds: getItemIds(arrow),
+      side: arrow.side,
+      hasLabel: arrow.hasLabel,
+    })),
   };
 }

@@ -66,7 +66,7 @@ function addOvershoot(range, currentOffset, currentRange) {
  * at the image's edge, or closing a panel, leaves the viewport out of bounds; the ranges include
  * that overshoot, so the next gesture can reduce it and never starts with a jump.
  */
-export function getOffsetRanges(viewport, scale, limits) {
+function getOffsetRanges(viewport, scale, limits) {
   'worklet';
   const currentRanges = getCoveringRanges(viewport.scale, limits);
   const ranges = getCoveringRanges(scale, limits);

@@ -1,31 +1,31 @@
 import { useCallback, useMemo, useState } from 'react';
 
-function getCornerRect(corner, { width, height }, clearRect) {
-  const left = corner === 'bottomLeft' ? clearRect.left : clearRect.right - width;
-  const top = corner === 'topRight' ? clearRect.top : clearRect.bottom - height;
+function getControlRect(anchor, { width, height }, clearRect) {
+  const left = anchor === 'bottomLeft' ? clearRect.left : clearRect.right - width;
+  const top = anchor === 'topRight' ? clearRect.top : clearRect.bottom - height;
   return { left, top, right: left + width, bottom: top + height };
 }
 
 /**
- * Tracks the controls in the corners of `clearRect`, so that edge arrows can avoid them. Call
- * `handleCornerLayout(corner, event)` with "topRight", "bottomRight" or "bottomLeft".
+ * Tracks the controls at the edges of `clearRect`, so that edge arrows can avoid them. Call
+ * `handleControlLayout(anchor, event)` with "topRight", "bottomRight", "bottom" or "bottomLeft".
  *
- * @returns {{ region: import('../geo/edgeArrows.js').ClearRegion, handleCornerLayout: Function }}
+ * @returns {{ region: import('../geo/edgeArrows.js').ClearRegion, handleControlLayout: Function }}
  */
 export function useClearRegion(clearRect) {
-  const [sizesByCorner, setSizesByCorner] = useState({});
+  const [sizesByAnchor, setSizesByAnchor] = useState({});
 
-  const handleCornerLayout = useCallback((corner, event) => {
+  const handleControlLayout = useCallback((anchor, event) => {
     const { width, height } = event.nativeEvent.layout;
-    setSizesByCorner((sizes) => ({ ...sizes, [corner]: { width, height } }));
+    setSizesByAnchor((sizes) => ({ ...sizes, [anchor]: { width, height } }));
   }, []);
 
   const region = useMemo(() => {
-    const controlRects = Object.entries(sizesByCorner).map(([corner, size]) =>
-      getCornerRect(corner, size, clearRect),
+    const controlRects = Object.entries(sizesByAnchor).map(([anchor, size]) =>
+      getControlRect(anchor, size, clearRect),
     );
     return { clearRect, controlRects };
-  }, [clearRect, sizesByCorner]);
+  }, [clearRect, sizesByAnchor]);
 
-  return { region, handleCornerLayout };
+  return { region, handleControlLayout };
 }

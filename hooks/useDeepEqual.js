@@ -1,12 +1,19 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useRef } from 'react';
 
-/** Wraps `selector` so that it keeps returning the same object while its result is deeply equal. */
+/**
+ * Wraps `selector` so that it keeps returning the same object while its result is deeply equal.
+ * React reads a store several times per render; `selector` runs once for each input.
+ */
 export function useDeepEqual(selector) {
-  const resultRef = useRef(undefined);
+  const cacheRef = useRef({});
   return (input) => {
-    const result = selector(input);
-    if (!isDeepEqual(resultRef.current, result)) resultRef.current = result;
-    return resultRef.current;
+    const cache = cacheRef.current;
+    if (cache.input !== input || cache.selector !== selector) {
+      const result = selector(input);
+      const isUnchanged = isDeepEqual(cache.result, result);
+      cacheRef.current = { input, selector, result: isUnchanged ? cache.result : result };
+    }
+    return cacheRef.current.result;
   };
 }

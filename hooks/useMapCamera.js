@@ -3,10 +3,9 @@ import { chooseInitialFloor } from '../geo/floorPlacement.js';
 import { framePoints } from '../geo/framing.js';
 import { getViewportLimits } from '../geo/viewport.js';
 import { resolveCameraTarget } from '../stores/cameraTargets.js';
-import { createPositionGetter, listMemberPositions } from '../stores/mapItems.js';
+import { listMemberPositions } from '../stores/mapItems.js';
 import { useMemberPositions } from './useMemberPositions.js';
 import { useOwnFloorLevel } from './useOwnFloorLevel.js';
-import { useServices } from './useServices.js';
 import { useViewport } from './useViewport.js';
 
 /**
@@ -19,7 +18,6 @@ import { useViewport } from './useViewport.js';
  * @param {import('../geo/rects.js').Rect} clearRect
  */
 export function useMapCamera(scene, target, clearRect) {
-  const { stores } = useServices();
   const ownLevel = useOwnFloorLevel(scene.mapId);
   const positionCount = useMemberPositions(
     scene,
@@ -27,7 +25,7 @@ export function useMapCamera(scene, target, clearRect) {
   );
 
   function getTargetView(cameraTarget, currentFloor, currentScale) {
-    const getPosition = createPositionGetter(stores, scene);
+    const { getPosition } = scene.positionFeed.store.getState();
     const positions = listMemberPositions(scene, getPosition);
     const defaultFloor =
       cameraTarget.type === 'group' || !currentFloor
@@ -41,7 +39,7 @@ export function useMapCamera(scene, target, clearRect) {
 
   const [initialView] = useState(() => getTargetView(target ?? { type: 'group' }, null, 0));
   const [floor, setFloor] = useState(initialView.floor);
-  const controller = useViewport(initialView.viewport);
+  const controller = useViewport(initialView.viewport, scene.positionFeed);
 
   const showTarget = useEffectEvent(() => {
     const view = getTargetView(target, floor, controller.snapshotStore.getState().scale);

@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { withDecay } from 'react-native-reanimated';
+import { cancelAnimation, Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  getDoubleTapViewport,
-  getOffsetRanges,
-  panViewport,
-  toImagePoint,
-  zoomViewport,
-} from '../geo/viewport.js';
+import { getDoubleTapViewport, panViewport, toImagePoint, zoomViewport } from '../geo/viewport.js';
 
 const MAX_TAP_DISTANCE = 24;
 const MAX_DOUBLE_TAP_DELAY_MS = 250;
+const MIN_FLING_VELOCITY = 50;
+const FLING_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
+// A cubic ease-out starts at three times its mean speed, and it must start at the finger's speed.
+const FLING_SECONDS = FLING_TIMING.duration / 3 / 1000;
 
 /**
  * Returns the map's gestures. `moveGesture` belongs around the markers too, so that a pan can start
@@ -22,28 +20,40 @@ const MAX_DOUBLE_TAP_DELAY_MS = 250;
  * @param {object} handlers `onTap` and `onLongPress` receive a point in image pixels.
  */
 export function useMapGestures(controller, limits, { onMoveStart, onTap, onLongPress }) {
-  return useMemo(() => {
-    const { setViewport, animateViewport } = controller;
-    const { scale, offsetX, offsetY } = controller.values;
+  // The pan and the pinch each report several times a frame; their sum is applied once.
+  const pendingViewport = useSharedValue(null);
 
-    // A pan and a pinch both update within one frame, and `liveViewport` follows only after it.
+  return useMemo(() => {
+    const { liveViewport, animateViewport } = controller;
+
     const getViewport = () => {
       'worklet';
-      return { scale: scale.get(), offsetX: offsetX.get(), offsetY: offsetY.get() };
+      return pendingViewport.get() ?? liveViewport.get();
+    };
+    const applyPendingViewport = () => {
+      'worklet';
+      if (pendingViewport.get()) liveViewport.set(pendingViewport.get());
+      pendingViewport.set(null);
+    };
+    const queueViewport = (viewport) => {
+      'worklet';
+      if (!pendingViewport.get()) globalThis.requestAnimationFrame(applyPendingViewport);
+      pendingViewport.set(viewport);
     };
 
     const pan = Gesture.Pan()
       .withTestId('map-pan')
       .averageTouches(true)
-      .onBegin(() => setViewport(getViewport()))
+      .onBegin(() => cancelAnimation(liveViewport))
       .onStart(() => scheduleOnRN(onMoveStart))
       .onChange((event) => {
-        setViewport(panViewport(getViewport(), { x: event.changeX, y: event.changeY }, limits));
+        queueViewport(panViewport(getViewport(), { x: event.changeX, y: event.changeY }, limits));
       })
-      .onEnd((event) => {
-        const ranges = getOffsetRanges(getViewport(), scale.get(), limits);
-        offsetX.set(withDecay({ velocity: event.velocityX, clamp: ranges.x }));
-        offsetY.set(withDecay({ velocity: event.velocityY, clamp: ranges.y }));
+      .onEnd(({ velocityX, velocityY }) => {
+        applyPendingViewport();
+        if (Math.hypot(velocityX, velocityY) < MIN_FLING_VELOCITY) return;
+        const translation = { x: velocityX * FLING_SECONDS, y: velocityY * FLING_SECONDS };
+        liveViewport.set(withTiming(panViewport(getViewport(), translation, limits), FLING_TIMING));
       });
 
     const pinch = Gesture.Pinch()
@@ -51,7 +61,7 @@ export function useMapGestures(controller, limits, { onMoveStart, onTap, onLongP
       .onStart(() => scheduleOnRN(onMoveStart))
       .onChange((event) => {
         const focalPoint = { x: event.focalX, y: event.focalY };
-        setViewport(zoomViewport(getViewport(), focalPoint, event.scaleChange, limits));
+        queueViewport(zoomViewport(getViewport(), focalPoint, event.scaleChange, limits));
       });
 
     const doubleTap = Gesture.Tap()
@@ -77,5 +87,5 @@ export function useMapGestures(controller, limits, { onMoveStart, onTap, onLongP
       moveGesture: Gesture.Simultaneous(pan, pinch),
       pressGesture: Gesture.Race(longPress, Gesture.Exclusive(doubleTap, tap)),
     };
-  }, [controller, limits, onMoveStart, onTap, onLongPress]);
+  }, [controller, pendingViewport, limits, onMoveStart, onTap, onLongPress]);
 }

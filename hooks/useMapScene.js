@@ -1,7 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { getFloorCalibration, locateMeetingPoint } from '../geo/mapPlacement.js';
+import { createPositionFeed } from '../stores/positionFeed.js';
 import { useActiveMapId } from './useActiveMapId.js';
 import { useOwnUserId } from './useOwnUserId.js';
+import { useServices } from './useServices.js';
 import { useStoreState } from './useStoreState.js';
 
 function getMeetingLocation(venueMap, meetingPoint) {
@@ -16,8 +18,15 @@ export function useMapScene(group) {
   const mapId = useActiveMapId(group.id);
   const venueMap = useStoreState('maps', (state) => state.installedMapsById[mapId] ?? null);
 
+  const { stores } = useServices();
+  const positionFeed = useMemo(
+    () => createPositionFeed(stores, { groupId: group.id, ownUserId, mapId }),
+    [stores, group.id, ownUserId, mapId],
+  );
+  useEffect(() => positionFeed.start(), [positionFeed]);
+
   return useMemo(() => {
     const meetingLocation = group.meetingPoint && getMeetingLocation(venueMap, group.meetingPoint);
-    return { group, ownUserId, mapId, venueMap, meetingLocation };
-  }, [group, ownUserId, mapId, venueMap]);
+    return { group, ownUserId, mapId, venueMap, positionFeed, meetingLocation };
+  }, [group, ownUserId, mapId, venueMap, positionFeed]);
 }

@@ -10,9 +10,9 @@ import { useMemberPositions } from './useMemberPositions.js';
 const CHARACTER_WIDTH = 7;
 const SHARING_AGE_WIDTH = 56;
 const STOPPED_AGE_WIDTH = 150;
-const MEETING_LABEL_WIDTH = 120;
 
 const PRIORITIES = { selected: 0, meetingPoint: 1, sharing: 2, stopped: 3, own: 4 };
+const MEETING_TRAITS = { isMeetingPoint: true, labelWidth: 120, priority: PRIORITIES.meetingPoint };
 
 function getMemberTraits({ userId, displayName, shareSession }, ownUserId) {
   const isSharing = shareSession?.state === 'active';
@@ -28,7 +28,7 @@ function getMemberTraits({ userId, displayName, shareSession }, ownUserId) {
 
 function getTraitsByItemId({ group, ownUserId }, selectedItemId) {
   const traitsByItemId = new Map([
-    [MEETING_ITEM_ID, { labelWidth: MEETING_LABEL_WIDTH, priority: PRIORITIES.meetingPoint }],
+    [MEETING_ITEM_ID, MEETING_TRAITS],
     ...group.members.map((member) => [member.userId, getMemberTraits(member, ownUserId)]),
   ]);
   const selectedTraits = traitsByItemId.get(selectedItemId);

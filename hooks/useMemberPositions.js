@@ -1,21 +1,5 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { createPositionGetter } from '../stores/mapItems.js';
+import { useStore } from 'zustand';
 import { useDeepEqual } from './useDeepEqual.js';
-import { useServices } from './useServices.js';
-
-const STORE_NAMES = ['positions', 'location', 'floors'];
-
-/** React reads a snapshot several times per render, so `compute` runs only after a store changed. */
-function createSnapshotGetter(stores, compute) {
-  let snapshot = null;
-  return function getSnapshot() {
-    const states = STORE_NAMES.map((name) => stores[name].getState());
-    if (!snapshot?.states.every((state, index) => state === states[index])) {
-      snapshot = { states, value: compute() };
-    }
-    return snapshot.value;
-  };
-}
 
 /**
  * Returns `selector(getPosition)`, where `getPosition(userId)` is a member's latest position or
@@ -23,18 +7,9 @@ function createSnapshotGetter(stores, compute) {
  *
  * @param {import('../stores/mapItems.js').MapScene} scene
  */
-export function useMemberPositions(scene, selector) {
-  const { stores } = useServices();
-  const stableSelector = useDeepEqual(selector);
-  const subscribe = useCallback(
-    (listener) => {
-      const unsubscribers = STORE_NAMES.map((name) => stores[name].subscribe(listener));
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    [stores],
-  );
-  return useSyncExternalStore(
-    subscribe,
-    createSnapshotGetter(stores, () => stableSelector(createPositionGetter(stores, scene))),
+export function useMemberPositions({ positionFeed }, selector) {
+  return useStore(
+    positionFeed.store,
+    useDeepEqual((state) => selector(state.getPosition)),
   );
 }

@@ -47,7 +47,8 @@ function GroupMap({ group, navigation }) {
   const browseCatalog = () => navigation.navigate('Catalog', { groupId });
 
   function openEditor() {
-    releaseCamera();
+    // An existing meeting point brings itself into view.
+    if (scene.meetingLocation?.point) releaseCamera();
     meetingDraft.actions.openEditor();
   }
 

@@ -35,6 +35,6 @@ export const mapColors = {
   tipShadow: '#20192533',
   areaOutline: '#9333EA4D',
   areaCasing: '#FFFFFF8C',
-  selectableAreaFill: '#9333EA14',
-  selectedAreaFill: '#9333EA38',
+  selectableAreaFill: '#FFFFFF38',
+  selectedAreaFill: '#9333EA24',
 };

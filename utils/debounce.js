@@ -7,23 +7,21 @@ export function createDebouncer(onValue, { delayMs, maxDelayMs }) {
   let delayTimer = null;
   let maxDelayTimer = null;
 
-  function cancel() {
+  /** Passes on the value that is waiting, if any, at once. */
+  function flush() {
+    if (maxDelayTimer === null) return;
     clearTimeout(delayTimer);
     clearTimeout(maxDelayTimer);
     maxDelayTimer = null;
-  }
-
-  function emitValue() {
-    cancel();
     onValue(latestValue);
   }
 
   function pushValue(value) {
     latestValue = value;
     clearTimeout(delayTimer);
-    delayTimer = setTimeout(emitValue, delayMs);
-    maxDelayTimer ??= setTimeout(emitValue, maxDelayMs);
+    delayTimer = setTimeout(flush, delayMs);
+    maxDelayTimer ??= setTimeout(flush, maxDelayMs);
   }
 
-  return { pushValue, cancel };
+  return { pushValue, flush };
 }

@@ -77,7 +77,7 @@ const Arrowhead = memo(function Arrowhead({ tone }) {
   );
 });
 
-function ArrowView({ floorView, content, side, ...pressableProps }) {
+function ArrowView({ floorView, content, side, hasLabel, ...pressableProps }) {
   const { discs, members, meetingTitle } = content;
   const { positionStyle, rotationStyle } = useArrowStyles(floorView, content, side);
   const distanceLabel = useArrowDistance(floorView, content);
@@ -102,23 +102,32 @@ function ArrowView({ floorView, content, side, ...pressableProps }) {
               discs={content.isLedByMeetingPoint ? [] : discs.slice(0, 1)}
               hasFlag={content.isLedByMeetingPoint}
               isStale={label.tone === 'stale'}
+              overflowCount={hasLabel ? 0 : content.otherItemCount}
             />
           </View>
         </View>
-        <MarkerLabel isStacked count={content.otherItemCount} distance={distanceLabel} {...label} />
+        {hasLabel && (
+          <MarkerLabel
+            isStacked
+            distance={distanceLabel}
+            otherCount={content.otherItemCount}
+            {...label}
+          />
+        )}
       </Pressable>
     </Animated.View>
   );
 }
 
 /** Points from the edge of the view toward items that are outside it, or beyond the map. */
-export const EdgeArrow = memo(function EdgeArrow({ floorView, itemIds, side, onPress }) {
+export const EdgeArrow = memo(function EdgeArrow({ floorView, itemIds, side, hasLabel, onPress }) {
   const content = useMarkerContent(floorView, itemIds);
   return (
     content && (
       <ArrowView
         content={content}
         floorView={floorView}
+        hasLabel={hasLabel}
         onPress={() => onPress(itemIds)}
         side={side}
         testID={`edge-arrow-${itemIds[0]}`}

@@ -14,7 +14,6 @@ import { AvatarStack } from '../AvatarStack.js';
 import { Button } from '../Button.js';
 import { IconButton } from '../IconButton.js';
 import { MeetingPointSummary } from '../meeting/MeetingPointSummary.js';
-import { sortMembers } from '../members/memberOrder.js';
 import { MemberSummary } from '../members/MemberSummary.js';
 import { SharingCount } from '../members/SharingCount.js';
 import { PressableScale } from '../PressableScale.js';
@@ -24,7 +23,7 @@ function MembersButton({ scene, onPress }) {
   const { group, ownUserId } = scene;
   const isNarrow = useIsNarrowLayout();
   const memberCount = formatCount(group.members.length, 'member');
-  const [ownMember, ...friends] = sortMembers(group.members, ownUserId);
+  const friends = group.members.filter((member) => member.userId !== ownUserId);
 
   return (
     <PressableScale
@@ -41,7 +40,7 @@ function MembersButton({ scene, onPress }) {
       </View>
       <AvatarStack
         maxCount={isNarrow ? 3 : 4}
-        members={[...friends, ownMember]}
+        members={friends.length > 0 ? friends : group.members}
         ringColor={colors.background}
       />
       <View style={styles.chevron}>
@@ -84,7 +83,7 @@ export function GroupPanel({
       )}
       {hasMap && scene.meetingLocation?.hiddenReason && (
         <View style={styles.row}>
-          <MeetingPointSummary scene={scene} />
+          <MeetingPointSummary isBrief scene={scene} />
         </View>
       )}
       <View style={styles.buttons}>

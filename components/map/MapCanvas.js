@@ -58,10 +58,8 @@ export function MapCanvas({ name, controller, limits, imageLayer, children, ...h
 }
 
 const styles = StyleSheet.create({
-  // Image coordinates run from the left in every language.
   canvas: {
     ...StyleSheet.absoluteFill,
-    direction: 'ltr',
     overflow: 'hidden',
     backgroundColor: mapColors.backdrop,
   },

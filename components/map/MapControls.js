@@ -20,7 +20,7 @@ export function MapControls({
   onChangeTarget,
   onSelectFloor,
   onChooseMap,
-  onCornerLayout,
+  onControlLayout,
 }) {
   const { scene, floor, region, controller } = floorView;
   const { clearRect } = region;
@@ -35,7 +35,7 @@ export function MapControls({
 
   return (
     <View style={[styles.area, { top: clearRect.top, height: clearRect.bottom - clearRect.top }]}>
-      <View onLayout={(event) => onCornerLayout('bottomLeft', event)} style={styles.bottomLeft}>
+      <View onLayout={(event) => onControlLayout('bottomLeft', event)} style={styles.bottomLeft}>
         {hasFloors && !isEditing && floor.level !== ownLevel && (
           <Button
             icon={Footprints}
@@ -47,17 +47,24 @@ export function MapControls({
           />
         )}
         <ScaleBar floor={floor} snapshotStore={controller.snapshotStore} />
-        {scene.venueMap.attribution && <Attribution text={scene.venueMap.attribution} />}
       </View>
+      {scene.venueMap.attribution && (
+        <View onLayout={(event) => onControlLayout('bottom', event)} style={styles.bottom}>
+          <Attribution text={scene.venueMap.attribution} />
+        </View>
+      )}
       <View style={styles.rightColumn}>
-        <View onLayout={(event) => onCornerLayout('topRight', event)} style={styles.topRight}>
+        <View onLayout={(event) => onControlLayout('topRight', event)} style={styles.topRight}>
           <NorthIndicator
             clearRect={clearRect}
             floor={floor}
             snapshotStore={controller.snapshotStore}
           />
         </View>
-        <View onLayout={(event) => onCornerLayout('bottomRight', event)} style={styles.bottomRight}>
+        <View
+          onLayout={(event) => onControlLayout('bottomRight', event)}
+          style={styles.bottomRight}
+        >
           {hasFloors && (
             <FloorSwitcher
               onSelectFloor={onSelectFloor}
@@ -88,6 +95,10 @@ export function MapControls({
   );
 }
 
+// As wide as the longest scale bar, so that zooming does not resize the column.
+const LEFT_COLUMN_WIDTH = 112;
+const RIGHT_COLUMN_WIDTH = 64;
+
 const styles = StyleSheet.create({
   area: {
     position: 'absolute',
@@ -95,19 +106,28 @@ const styles = StyleSheet.create({
     right: 0,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    direction: 'ltr',
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
   bottomLeft: {
-    // As wide as the longest scale bar, so that zooming does not resize the corner.
-    minWidth: 120,
+    minWidth: LEFT_COLUMN_WIDTH,
     flexShrink: 1,
     alignSelf: 'flex-end',
     alignItems: 'flex-start',
     gap: spacing.xs,
     paddingLeft: spacing.mapMargin,
     paddingBottom: spacing.mapMargin,
+    pointerEvents: 'box-none',
+  },
+  bottom: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'flex-end',
+    paddingLeft: LEFT_COLUMN_WIDTH,
+    paddingRight: RIGHT_COLUMN_WIDTH,
+    paddingBottom: spacing.xs,
     pointerEvents: 'box-none',
   },
   ownFloorButton: { ...shadows.floating, marginBottom: spacing.xs },

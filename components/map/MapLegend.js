@@ -11,7 +11,7 @@ import { spacing } from '../../styles/spacing.js';
 import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
 import { formatDistance } from '../../utils/unitFormat.js';
 
-const MAX_BAR_WIDTH = 88;
+const MAX_BAR_WIDTH = 80;
 // Extends the 20-point line of the attribution to a 44-point touch target.
 const ATTRIBUTION_HIT_SLOP = 12;
 
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   distance: { ...typography.caption, color: colors.textOnLight },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textOnLight },
   attribution: {
-    maxWidth: 200,
+    maxWidth: '100%',
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: 6,

@@ -32,13 +32,9 @@ export function MapPanel({ onSwipeUp, onSwipeDown, testID, children }) {
 }
 
 const styles = StyleSheet.create({
-  // The side and bottom borders lie just outside the screen.
   panel: {
     flexShrink: 1,
-    margin: -1,
-    marginTop: 0,
-    borderWidth: 1,
-    borderColor: colors.border,
+    boxShadow: `0 -1px 0 ${colors.border}`,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

@@ -29,7 +29,7 @@ export function MarkerBody({ discs, members, meetingTitle, labelPlacement, ...pr
         discs={discs}
         hasFlag={Boolean(meetingTitle)}
         isStale={members?.tone === 'stale'}
-        overflowCount={members && labelPlacement === 'hidden' ? members.total - discs.length : 0}
+        overflowCount={members && labelPlacement === 'hidden' ? members.count - discs.length : 0}
       />
       {labelPlacement !== 'hidden' && (
         <View style={styles.labels}>
@@ -37,8 +37,8 @@ export function MarkerBody({ discs, members, meetingTitle, labelPlacement, ...pr
           {members && (
             <MarkerLabel
               age={members.age}
-              count={members.count}
               note={members.note}
+              otherCount={members.count - 1}
               title={members.title}
               tone={members.tone}
             />

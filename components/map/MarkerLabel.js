@@ -39,13 +39,13 @@ function LabelText({ color, style, children }) {
  * The pill under a marker or an edge arrow. Each part is a separate text, so that a right-to-left
  * name cannot reorder the numbers beside it, and only the title is ever truncated.
  *
- * @param {{ tone: keyof TONES, title: string, count?: string, distance?: string, age?: string,
+ * @param {{ tone: keyof TONES, title: string, otherCount?: number, distance?: string, age?: string,
  *   note?: string, isStacked?: boolean }} props `isStacked` puts the age on a second line.
  */
 export const MarkerLabel = memo(function MarkerLabel({
   tone,
   title,
-  count,
+  otherCount = 0,
   distance,
   age,
   note,
@@ -58,7 +58,7 @@ export const MarkerLabel = memo(function MarkerLabel({
         <LabelText color={titleColor} style={tone === 'meeting' ? styles.place : styles.name}>
           {title}
         </LabelText>
-        {count && <LabelText color={titleColor}>{count}</LabelText>}
+        {otherCount > 0 && <LabelText color={titleColor}>+{otherCount}</LabelText>}
         {distance && <LabelText color={mutedColor}>{distance}</LabelText>}
       </View>
       {age && <LabelText color={ageColor}>{age}</LabelText>}

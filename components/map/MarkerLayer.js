@@ -34,10 +34,11 @@ export const MarkerLayer = memo(function MarkerLayer({
         />
       ))}
       {isInteractive &&
-        arrows.map(({ itemIds, side }) => (
+        arrows.map(({ itemIds, side, hasLabel }) => (
           <EdgeArrow
             key={itemIds[0]}
             floorView={floorView}
+            hasLabel={hasLabel}
             itemIds={itemIds}
             onPress={onPressItems}
             side={side}

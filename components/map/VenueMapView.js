@@ -44,7 +44,7 @@ export function VenueMapView({
     focus.cameraTarget,
     clearRect,
   );
-  const { region, handleCornerLayout } = useClearRegion(clearRect);
+  const { region, handleControlLayout } = useClearRegion(clearRect);
   const { snapshotStore } = controller;
 
   // The draft's marker replaces the saved meeting point's.
@@ -132,7 +132,7 @@ export function VenueMapView({
         isEditing={isEditing}
         onChangeTarget={focus.actions.setCameraTarget}
         onChooseMap={onChooseMap}
-        onCornerLayout={handleCornerLayout}
+        onControlLayout={handleControlLayout}
         onSelectFloor={handleSelectFloor}
       />
     </>

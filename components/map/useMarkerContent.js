@@ -18,10 +18,6 @@ function formatSpokenNames(statuses) {
   return otherCount > 0 ? `${names.join(', ')} and ${otherCount} more` : names.join(', ');
 }
 
-function formatOtherCount(items) {
-  return items.length > 1 ? `+${items.length - 1}` : null;
-}
-
 function getTone({ isLive, isStale }) {
   if (isStale) return 'stale';
   return isLive ? 'live' : 'recent';
@@ -36,8 +32,7 @@ function getMembersContent(scene, statuses) {
   return {
     tone: isOwn ? 'recent' : getTone(presence),
     title: member.userId === scene.ownUserId ? 'You' : getFirstName(member.displayName),
-    total: statuses.length,
-    count: formatOtherCount(statuses),
+    count: statuses.length,
     age: isOwn ? null : formatMarkerAge(presence),
     shortAge: isOwn ? null : formatShortAge(presence),
     note: place.isFloorUnknown ? place.floorLabel : null,
@@ -80,7 +75,7 @@ export function useMarkerContent({ scene, floor }, itemIds) {
     position,
     isLedByMeetingPoint,
     isLedByUser: itemIds[0] === scene.ownUserId,
-    otherItemCount: formatOtherCount(itemIds),
+    otherItemCount: itemIds.length - 1,
     discs,
     members,
     meetingTitle,

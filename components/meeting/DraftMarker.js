@@ -17,9 +17,9 @@ export function DraftMarker({ floorView, location, label, onChangeTarget }) {
   const revealLocation = useEffectEvent(() => {
     const screenPoint = toScreenPoint(location.point, controller.snapshotStore.getState());
     const safeRect = expandRect(clearRect, -markerSizes.meetingSide / 2, -markerSizes.headDiameter);
-    if (location.floor !== floor || !isPointInRect(screenPoint, safeRect)) {
-      onChangeTarget({ type: 'point', floorId: location.floor.id, point: location.point });
-    }
+    const isInView = location.floor === floor && isPointInRect(screenPoint, safeRect);
+    const target = { type: 'point', floorId: location.floor.id, point: location.point };
+    onChangeTarget(isInView ? null : target);
   });
   useEffect(() => revealLocation(), [location, clearRect]);
 

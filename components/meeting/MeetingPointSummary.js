@@ -22,8 +22,11 @@ function getAuthorName({ group, ownUserId }) {
   return RIGHT_TO_LEFT_LETTER.test(name) ? name + LEFT_TO_RIGHT_MARK : name;
 }
 
-/** The group's meeting point: who set it, when and how far away it is, or why it is not drawn. */
-export function MeetingPointSummary({ scene, onShowOnMap }) {
+/**
+ * The group's meeting point: who set it, when and how far away it is, or why it is not drawn.
+ * `isBrief` leaves out who and when.
+ */
+export function MeetingPointSummary({ scene, isBrief = false, onShowOnMap }) {
   const { group, venueMap, meetingLocation } = scene;
   const { floor, area, position, hiddenReason } = meetingLocation;
   const ageLabel = useAgeLabel(Date.parse(group.meetingPoint.setAt));
@@ -42,9 +45,10 @@ export function MeetingPointSummary({ scene, onShowOnMap }) {
         </View>
       }
       onPress={hiddenReason ? undefined : onShowOnMap}
-      status={`Set by ${getAuthorName(scene)} · ${ageLabel}`}
+      status={isBrief ? null : `Set by ${getAuthorName(scene)} · ${ageLabel}`}
       testID="meeting-point-summary"
       title={title}
+      titleLineCount={isBrief ? 1 : undefined}
       warning={HIDDEN_REASON_TEXTS[hiddenReason]}
     />
   );

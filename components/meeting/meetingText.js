@@ -2,10 +2,10 @@ const DEFAULT_TITLE = 'Meeting point';
 
 /** Why a meeting point is listed but not drawn, by the `hiddenReason` of `locateMeetingPoint`. */
 export const HIDDEN_REASON_TEXTS = {
-  mapNotInstalled: 'Install the map to see where it is.',
-  otherMap: 'Not shown: it was set on another map.',
-  mapOutdated: 'Not shown: update the map to see it.',
-  pointOutdated: 'Not shown: the map has changed since it was set.',
+  mapNotInstalled: 'Install the map to see it',
+  otherMap: 'Set on another map',
+  mapOutdated: 'Update the map to see it',
+  pointOutdated: 'Set before the map changed',
 };
 
 export function getMeetingTitle(label, location) {

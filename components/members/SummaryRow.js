@@ -16,6 +16,7 @@ export function SummaryRow({
   leading,
   title,
   titleSuffix,
+  titleLineCount = 3,
   status,
   statusColor = colors.textMuted,
   areaLabel,
@@ -43,7 +44,7 @@ export function SummaryRow({
       <View style={styles.lines}>
         <View style={styles.line}>
           <View style={styles.titleRow}>
-            <Text numberOfLines={2} style={styles.title}>
+            <Text numberOfLines={titleLineCount} style={styles.title}>
               {title}
             </Text>
             {titleSuffix && <Text style={typography.bodyMuted}>{titleSuffix}</Text>}
@@ -51,7 +52,7 @@ export function SummaryRow({
           {areaLabel && <Text style={styles.area}>{areaLabel}</Text>}
         </View>
         <View style={styles.line}>
-          <Text style={[styles.secondary, { color: statusColor }]}>{status}</Text>
+          {status && <Text style={[styles.secondary, { color: statusColor }]}>{status}</Text>}
           {detail !== '' && <Text style={styles.secondary}>{detail}</Text>}
         </View>
         {warning && <Text style={styles.warning}>{warning}</Text>}

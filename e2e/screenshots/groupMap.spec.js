@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '../../utils/timeUnits.js';
+import { getOfflineBanner, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/mapGroup.js';
 import { captureScreen } from './capture.js';
-import { pressButton, UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './scenarios.js';
+import { UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './scenarios.js';
 
 const CROSSROADS = { x: 2843, y: 3035 };
 const OWN_POINT = { x: 2680, y: 3496, accuracyM: 30 };
@@ -53,7 +54,9 @@ test('festival map', async ({ openMapGroup }) => {
   await pressButton(page, /^Noor Sample/);
   await captureScreen(phone, 'map-selected-member');
 
-  await pressButton(page, /^Meeting point/);
+  await pressButton(page, 'Close details');
+  await pressButton(page, '8 members');
+  await pressButton(page, /^At the crossroads/);
   await captureScreen(phone, 'map-selected-meeting-point');
 
   await pressButton(page, 'Close details');
@@ -66,7 +69,7 @@ test('festival map', async ({ openMapGroup }) => {
 
   await phone.setNetwork('none');
   await pressButton(page, 'Save');
-  await expect(page.getByText('Offline – positions may be old')).toBeVisible();
+  await expect(getOfflineBanner(page)).toBeVisible();
   await captureScreen(phone, 'map-meeting-editor-failed');
 
   await pressButton(page, 'Close');

@@ -1,5 +1,6 @@
 import { getPointPosition, loadVenueMap } from '../../dev/venueMaps.js';
-import { createGroup, openGroup } from '../screenshots/scenarios.js';
+import { createGroup } from '../screenshots/scenarios.js';
+import { openGroup } from './actions.js';
 import { test as baseTest, expect } from './fixtures.js';
 
 export { expect };

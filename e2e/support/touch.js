@@ -1,6 +1,9 @@
+import { setTimeout } from 'node:timers/promises';
+
 const LONG_PRESS_DURATION_MS = 700;
-// A finger that rests this long before it lifts leaves no inertia.
-const REST_DURATION_MS = 120;
+const FAST_STEP_DURATION_MS = 16;
+// Gesture handler treats a finger as at rest between moves this far apart.
+const SLOW_STEP_DURATION_MS = 50;
 
 function interpolatePoint(start, end, fraction) {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
@@ -10,33 +13,36 @@ function interpolatePoint(start, end, fraction) {
 export async function createTouchscreen(page) {
   const session = await page.context().newCDPSession(page);
 
-  function dispatchTouches(type, points) {
+  function dispatchTouches(type, points, timeMs = Date.now()) {
     const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
-    return session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    return session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: timeMs / 1000,
+    });
   }
 
-  /** `onStep` runs after each step, while the fingers are down. */
-  async function moveFingers(starts, ends, { stepCount = 12, hasInertia = false, onStep } = {}) {
+  /**
+   * Like a real screen, it sends each event on time without waiting for the page, and each carries
+   * its own time, so the fingers' speed does not depend on the machine's.
+   */
+  async function moveFingers(starts, ends, { stepCount = 12, hasInertia = false } = {}) {
+    const stepDurationMs = hasInertia ? FAST_STEP_DURATION_MS : SLOW_STEP_DURATION_MS;
     await dispatchTouches('touchStart', starts);
-    for (let step = 1; step <= stepCount; step += 1) {
-      const points = starts.map((start, index) =>
-        interpolatePoint(start, ends[index], step / stepCount),
+    const startMs = Date.now();
+    const moves = Array.from({ length: stepCount }, async (_, index) => {
+      const elapsedMs = (index + 1) * stepDurationMs;
+      const points = starts.map((start, finger) =>
+        interpolatePoint(start, ends[finger], (index + 1) / stepCount),
       );
-      await dispatchTouches('touchMove', points);
-      await onStep?.(step);
-    }
-    if (!hasInertia) {
-      await page.waitForTimeout(REST_DURATION_MS);
-      await dispatchTouches(
-        'touchMove',
-        ends.map(({ x, y }) => ({ x, y: y + 0.01 })),
-      );
-    }
-    await dispatchTouches('touchEnd', []);
+      await setTimeout(elapsedMs);
+      await dispatchTouches('touchMove', points, startMs + elapsedMs);
+    });
+    await Promise.all(moves);
+    await dispatchTouches('touchEnd', [], startMs + stepCount * stepDurationMs);
   }
 
   return {
-    dispatchTouches,
     drag: (start, end, options) => moveFingers([start], [end], options),
     /** Moves two fingers, one above the other, from `startSpan` to `endSpan` apart. */
     pinch(center, startSpan, endSpan, options) {
@@ -44,13 +50,17 @@ export async function createTouchscreen(page) {
         [-1, 1].map((sign) => ({ x: center.x, y: center.y + (sign * span) / 2 }));
       return moveFingers(getFingers(startSpan), getFingers(endSpan), options);
     },
-    async doubleTap({ x, y }) {
-      await page.touchscreen.tap(x, y);
-      await page.touchscreen.tap(x, y);
+    /** All four events are queued at once, so a busy machine cannot stretch them into two taps. */
+    doubleTap(point) {
+      const queueTap = () => [
+        dispatchTouches('touchStart', [point]),
+        dispatchTouches('touchEnd', []),
+      ];
+      return Promise.all([...queueTap(), ...queueTap()]);
     },
     async longPress(point) {
       await dispatchTouches('touchStart', [point]);
-      await page.waitForTimeout(LONG_PRESS_DURATION_MS);
+      await setTimeout(LONG_PRESS_DURATION_MS);
       await dispatchTouches('touchEnd', []);
     },
   };

@@ -83,7 +83,10 @@ test('no two markers have their tips within 44 points', () => {
 test('an item beyond the map is an arrow, even where its point is on the screen', () => {
   const layout = layOutMarkers([createItem('a', 10, 400, { isOnMap: false })], VIEWPORT, REGION);
 
-  expect(layout).toEqual({ markers: [], arrows: [{ itemIds: ['a'], side: 'left' }] });
+  expect(layout).toEqual({
+    markers: [],
+    arrows: [{ itemIds: ['a'], side: 'left', hasLabel: true }],
+  });
 });
 
 test('arrows in nearly the same direction merge', () => {
@@ -94,8 +97,8 @@ test('arrows in nearly the same direction merge', () => {
   ];
 
   expect(layOutMarkers(items, VIEWPORT, REGION).arrows).toEqual([
-    { itemIds: ['a', 'b'], side: 'left' },
-    { itemIds: ['c'], side: 'right' },
+    { itemIds: ['a', 'b'], side: 'left', hasLabel: true },
+    { itemIds: ['c'], side: 'right', hasLabel: true },
   ]);
 });
 
@@ -130,4 +133,10 @@ test("a label moves off the user's own dot", () => {
   expect(layOutMarkers(items, VIEWPORT, REGION).markers).toEqual([
     { itemIds: ['a'], isInView: true, labelPlacement: 'above' },
   ]);
+});
+
+test("an arrow's label gives way to a marker under it", () => {
+  const items = [createItem('a', -900, 400), createItem('b', 100, 465)];
+
+  expect(layOutMarkers(items, VIEWPORT, REGION).arrows[0].hasLabel).toBe(false);
 });
