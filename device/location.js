@@ -1,5 +1,4 @@
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
 
 /**
  * @typedef {object} Fix
@@ -51,10 +50,6 @@ async function getPermissions() {
   };
 }
 
-function hasStartedBackgroundUpdates() {
-  return Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
-}
-
 export function createLocationAdapter() {
   return {
     getPermissions,
@@ -76,12 +71,11 @@ export function createLocationAdapter() {
       );
       return () => subscription.remove();
     },
-    /** Delivers fixes to the location task. Android shows `title` and `body` meanwhile. */
+    /**
+     * Delivers fixes to the location task. Android shows `title` and `body` meanwhile, and rejects
+     * a call from the background. A second call only updates the texts.
+     */
     async startBackgroundUpdates({ title, body }) {
-      // Android rejects this call from the background, even when the task is already running.
-      if (AppState.currentState === 'background' && (await hasStartedBackgroundUpdates())) {
-        return;
-      }
       await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
         ...UPDATE_OPTIONS,
         pausesUpdatesAutomatically: false,
@@ -90,7 +84,7 @@ export function createLocationAdapter() {
       });
     },
     async stopBackgroundUpdates() {
-      if (await hasStartedBackgroundUpdates()) {
+      if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
       }
     },

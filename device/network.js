@@ -15,7 +15,8 @@ export function createNetworkAdapter() {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    getState: async () => toNetworkState(await NetInfo.fetch()),
+    // `fetch` would return the cached state, which misses changes made while the app was suspended.
+    getState: async () => toNetworkState(await NetInfo.refresh()),
     subscribeState: (listener) =>
       NetInfo.addEventListener((state) => listener(toNetworkState(state))),
   };

@@ -58,7 +58,7 @@ export function createFakeLocationAdapter({ appState }) {
     },
     async startBackgroundUpdates({ title, body }) {
       assertForegroundPermission();
-      if (!backgroundIndicator && !appState.isForeground()) {
+      if (!appState.isForeground()) {
         throw new Error('Background updates cannot start while the app is in the background');
       }
       backgroundIndicator = { title, body };

@@ -18,7 +18,7 @@ test.each([
   ['unknown', null, { type: 'other', isConnected: true }],
   ['none', false, { type: 'none', isConnected: false }],
 ])('maps the type %s with isConnected %p to %j', async (type, isConnected, expectedState) => {
-  NetInfo.fetch.mockResolvedValue({ type, isConnected });
+  NetInfo.refresh.mockResolvedValue({ type, isConnected });
 
   expect(await createNetworkAdapter().getState()).toEqual(expectedState);
 });
