@@ -1,9 +1,9 @@
-import { fileURLToPath } from 'node:url';
 import { getAreaPosition, getPointPosition, loadVenueMap } from '../dev/venueMaps.js';
 import {
   getButton,
   getMapTitle,
   getMarker,
+  getMemberRow,
   pressButton,
   readInviteCode,
   submitDisplayName,
@@ -13,10 +13,10 @@ import {
   verifyPhoneNumber,
 } from './support/actions.js';
 import { measureMarkerErrorPx } from './support/markerError.js';
+import { OPEN_AIR_MAP_DIRECTORY } from './support/paths.js';
 import { expect, test } from './support/phonePair.js';
 import { createTouchscreen } from './support/touch.js';
 
-const OPEN_AIR_MAP_DIRECTORY = fileURLToPath(new URL('maps/open-air', import.meta.url));
 const OVER_ONE_MINUTE = { timeout: 75_000 };
 
 test('1. a correct code leads to the name prompt, then to the empty group list', async ({
@@ -119,9 +119,7 @@ test('7. a position shared with one group never reaches another group', async ({
   await expect(getMapTitle(ben.page)).toContainText('Office');
   expect(ben.listRelayEvents('position')).toEqual([]);
   expect(alex.listRelayEvents('position')).not.toEqual([]);
-  await expect(ben.page.getByTestId(`member-row-${await noor.getUserId()}`)).toContainText(
-    'Not sharing',
-  );
+  await expect(getMemberRow(ben.page, 'Noor Sample')).toContainText('Not sharing');
 });
 
 test('8. a position at a control point is drawn within 3 px of it', async ({ openPhonePair }) => {

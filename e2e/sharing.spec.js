@@ -1,5 +1,12 @@
 import { getAreaPosition } from '../dev/venueMaps.js';
-import { getButton, getMapTitle, getMarker, openGroup, pressButton } from './support/actions.js';
+import {
+  getButton,
+  getMapTitle,
+  getMarker,
+  getMemberRow,
+  openGroup,
+  pressButton,
+} from './support/actions.js';
 import { expect, test } from './support/phonePair.js';
 
 const FIVE_MINUTES_MS = 5 * 60_000;
@@ -61,7 +68,7 @@ test('a pressure drop moves a friend one floor up', async ({ openSharingPair }) 
     mapId: 'larkby-expo',
     noorOptions: { pressureHpa: 1000 },
   });
-  const friendRow = alex.page.getByTestId(`member-row-${await noor.getUserId()}`);
+  const friendRow = getMemberRow(alex.page, 'Noor Sample');
   await pressButton(alex.page, '2 members');
   await pressButton(noor.page, /on this floor/);
   await expect(friendRow).toContainText('Ground');

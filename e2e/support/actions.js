@@ -24,6 +24,10 @@ export function getMapTitle(page) {
   return page.getByTestId('map-title');
 }
 
+export function getMemberRow(page, displayName) {
+  return page.getByTestId(/^member-row-/).filter({ hasText: displayName });
+}
+
 export function getOfflineBanner(page) {
   return page.getByRole('alert').filter({ hasText: 'Offline – positions may be old' });
 }
