@@ -66,20 +66,20 @@ export function createMapInstaller({ device: { fileStorage }, stores, api }) {
   }
 
   async function runInstall(mapId, signal) {
-    let venueMap = null;
     try {
-      venueMap = await downloadMap(mapId, signal);
-      setEntry(stores.maps, 'installedMapsById', mapId, venueMap);
+      setEntry(stores.maps, 'installedMapsById', mapId, await downloadMap(mapId, signal));
     } catch (error) {
-      if (!signal.aborted) {
-        // The finished files stay, for a retry to reuse.
+      if (signal.aborted) {
+        removeDownload(mapId);
+      } else {
         updateDownload(mapId, { status: 'failed', error });
-        return false;
       }
+      // The finished files stay, for a retry to reuse.
+      return false;
     }
     await removeUnusedFiles(mapId);
     removeDownload(mapId);
-    return venueMap !== null;
+    return true;
   }
 
   /** Resolves to whether the map was installed; a failure is in the store's `downloadsById`. */
@@ -98,16 +98,18 @@ export function createMapInstaller({ device: { fileStorage }, stores, api }) {
     return jobsByMapId.get(mapId).result;
   }
 
+  /** Ends a running download and keeps its finished files. */
+  async function pauseInstall(mapId) {
+    const job = jobsByMapId.get(mapId);
+    job?.controller.abort();
+    await job?.result;
+  }
+
   /** Ends a running or failed download and frees its files. An installed version stays. */
   async function cancelInstall(mapId) {
-    const job = jobsByMapId.get(mapId);
-    if (job) {
-      job.controller.abort();
-      await job.result;
-    } else {
-      await removeUnusedFiles(mapId);
-      removeDownload(mapId);
-    }
+    await pauseInstall(mapId);
+    await removeUnusedFiles(mapId);
+    removeDownload(mapId);
   }
 
   async function removeMap(mapId) {
@@ -116,5 +118,5 @@ export function createMapInstaller({ device: { fileStorage }, stores, api }) {
     removeEntry(stores.maps, 'installedMapsById', mapId);
   }
 
-  return { loadInstalledMaps, installMap, cancelInstall, removeMap };
+  return { loadInstalledMaps, installMap, pauseInstall, cancelInstall, removeMap };
 }

@@ -1,7 +1,9 @@
 import { removeEntry, setEntry } from '../../stores/entries.js';
 import { isRefusal } from '../../utils/appError.js';
+import { MINUTE_MS } from '../../utils/timeUnits.js';
 
 const MAX_AUTOMATIC_INSTALL_BYTES = 50_000_000;
+const SUMMARY_RETRY_INTERVAL_MS = MINUTE_MS;
 
 function toMapSummary({ id, name, placeName, version, fileBytes, floors, thumbnailUrl }) {
   return { id, name, placeName, version, fileBytes, floorCount: floors.length, thumbnailUrl };
@@ -9,7 +11,7 @@ function toMapSummary({ id, name, placeName, version, fileBytes, floors, thumbna
 
 /** Learns which maps groups and friends use, and installs the small ones on Wi-Fi. */
 export function createMapPickup({ stores, api, relay, installer }) {
-  const requestedSummaryIds = new Set();
+  const nextRequestTimesByMapId = new Map();
   const automaticInstallIds = new Set();
 
   const isOnWifi = () => stores.connection.getState().networkType === 'wifi';
@@ -33,13 +35,23 @@ export function createMapPickup({ stores, api, relay, installer }) {
     automaticInstallIds.delete(id);
   }
 
+  function listUsedMaps() {
+    const { summariesById } = stores.maps.getState();
+    const friendMapIds = Object.values(stores.positions.getState().positionsByGroupId)
+      .flatMap(Object.values)
+      .map(({ mapId }) => mapId);
+    return [
+      ...Object.values(stores.groups.getState().groupsById).flatMap(({ map }) => map ?? []),
+      ...Object.values(summariesById).filter(({ id }) => friendMapIds.includes(id)),
+    ];
+  }
+
   function installDueMaps() {
     if (!isOnWifi() || !stores.connection.getState().isRelayConnected) {
       return;
     }
-    const groupMaps = Object.values(stores.groups.getState().groupsById).map(({ map }) => map);
-    for (const summary of [...groupMaps, ...Object.values(stores.maps.getState().summariesById)]) {
-      if (summary && isInstallDue(summary)) {
+    for (const summary of listUsedMaps()) {
+      if (isInstallDue(summary)) {
         installAutomatically(summary);
       }
     }
@@ -50,29 +62,29 @@ export function createMapPickup({ stores, api, relay, installer }) {
     for (const mapId of automaticInstallIds) {
       automaticInstallIds.delete(mapId);
       removeEntry(stores.mapPickup, 'attemptedVersionsByMapId', mapId);
-      installer.cancelInstall(mapId);
+      installer.pauseInstall(mapId);
     }
   }
 
   async function loadSummary(mapId) {
-    if (!mapId || requestedSummaryIds.has(mapId)) {
+    if (Date.now() < nextRequestTimesByMapId.get(mapId)) {
       return;
     }
-    requestedSummaryIds.add(mapId);
+    nextRequestTimesByMapId.set(mapId, Infinity);
     try {
       setEntry(stores.maps, 'summariesById', mapId, toMapSummary(await api.getMap(mapId)));
-      installDueMaps();
     } catch (error) {
       if (!isRefusal(error)) {
-        requestedSummaryIds.delete(mapId);
+        nextRequestTimesByMapId.set(mapId, Date.now() + SUMMARY_RETRY_INTERVAL_MS);
       }
     }
   }
 
   // A group's own map already comes with its summary.
-  function handlePosition({ groupId, mapId }) {
-    if (stores.groups.getState().groupsById[groupId]?.map?.id !== mapId) {
-      loadSummary(mapId);
+  async function handlePosition({ groupId, mapId }) {
+    if (mapId && stores.groups.getState().groupsById[groupId]?.map?.id !== mapId) {
+      await loadSummary(mapId);
+      installDueMaps();
     }
   }
 

@@ -1,6 +1,7 @@
-import { createGroupFixture } from '../../../testing/groupFixture.js';
+import { advanceTimeWithoutTimers, createGroupFixture } from '../../../testing/groupFixture.js';
 import { flushPromises } from '../../../testing/testServices.js';
 import { createVenueMap } from '../../../testing/venueMaps.js';
+import { MINUTE_MS, SECOND_MS } from '../../../utils/timeUnits.js';
 
 const MAP_ID = 'larkfield';
 
@@ -51,15 +52,29 @@ test('on mobile data the install waits for Wi-Fi', async () => {
   expect(getInstalledVersion()).toBe(1);
 });
 
-test('an automatic download stops when Wi-Fi is lost, and restarts when it returns', async () => {
-  app.server.holdNextResponse('GET /img');
-  await setGroupMap();
-  await setNetworkType('cellular');
-  expect(app.getState('maps').downloadsById).toEqual({});
+describe('an automatic download that loses Wi-Fi', () => {
+  beforeEach(async () => {
+    app.server.holdNextResponse('GET /img');
+    await setGroupMap();
+    await setNetworkType('cellular');
+  });
 
-  await setNetworkType('wifi');
+  test('stops', () => {
+    expect(app.getState('maps').downloadsById).toEqual({});
+  });
 
-  expect(getInstalledVersion()).toBe(1);
+  test('completes when Wi-Fi returns', async () => {
+    await setNetworkType('wifi');
+
+    expect(getInstalledVersion()).toBe(1);
+  });
+
+  test('reuses its finished files', async () => {
+    await setNetworkType('wifi');
+
+    const urls = app.device.fileStorage.getDownloadedUrls();
+    expect(urls).toEqual([...new Set(urls)]);
+  });
 });
 
 describe('a map in a friend’s messages', () => {
@@ -81,6 +96,30 @@ describe('a map in a friend’s messages', () => {
     expect(app.getState('maps').summariesById[MAP_ID]).toMatchObject({
       name: 'Larkfield Festival',
     });
+  });
+
+  test('does not install after the user left the group', async () => {
+    await setNetworkType('cellular');
+    await app.sendFriendPosition({ mapId: MAP_ID });
+    await app.services.groups.leaveGroup(app.groupId);
+
+    await setNetworkType('wifi');
+
+    expect(getInstalledVersion()).toBeUndefined();
+  });
+
+  test.each([
+    [SECOND_MS, 1],
+    [MINUTE_MS, 2],
+  ])('%d ms after a server failure has been looked up %d times', async (delayMs, expectedCount) => {
+    await setNetworkType('cellular');
+    app.server.failNextRequest('GET /maps/:mapId', { code: 'database_unavailable' });
+    await app.sendFriendPosition({ mapId: MAP_ID });
+    advanceTimeWithoutTimers(delayMs);
+
+    await app.sendFriendPosition({ mapId: MAP_ID });
+
+    expect(app.server.listRequests('GET /maps/:mapId')).toHaveLength(expectedCount);
   });
 
   test('is looked up once when the catalog does not have it', async () => {
