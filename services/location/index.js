@@ -1,6 +1,9 @@
+import { MINUTE_MS } from '../../utils/timeUnits.js';
 import { subscribeForegroundEntry } from '../storeEvents.js';
 import { createPermissionService } from './permissions.js';
 import { createLocationTracker } from './tracker.js';
+
+const MAX_OWN_FIX_AGE_MS = 5 * MINUTE_MS;
 
 /**
  * Turns the device's location updates into one ordered stream of fixes in server time.
@@ -30,12 +33,25 @@ export function createLocationService({ device, stores, clock, onFixes }) {
     return { ...fix, timestampMs: clock.toServerTimeMs(Math.min(fix.timestampMs, Date.now())) };
   }
 
+  // The own position is drawn without an age. It is not checked on a timer, because a stationary
+  // phone can go without a new fix for long.
+  function storeOwnFix(fix) {
+    const isRecent = fix && clock.getTimeMs() - fix.timestampMs <= MAX_OWN_FIX_AGE_MS;
+    stores.location.setState({ ownFix: isRecent ? fix : null });
+  }
+
+  /** Updates what may have changed while no location subscription was running. */
+  function refreshLocationState() {
+    storeOwnFix(stores.location.getState().ownFix);
+    permissions.refreshPermissions();
+  }
+
   async function handleFixes(deviceFixes) {
     const newFixes = selectNewFixes(deviceFixes);
     const fixes = newFixes.map(toServerFix);
     if (fixes.length > 0) {
       lastDeviceTimestampMs = newFixes.at(-1).timestampMs;
-      stores.location.setState({ ownFix: fixes.at(-1) });
+      storeOwnFix(fixes.at(-1));
     }
     await onFixes(fixes);
   }
@@ -45,13 +61,13 @@ export function createLocationService({ device, stores, clock, onFixes }) {
     const addWatchers = (count) =>
       stores.location.setState(({ watcherCount }) => ({ watcherCount: watcherCount + count }));
     addWatchers(1);
-    permissions.refreshPermissions();
+    refreshLocationState();
     return () => addWatchers(-1);
   }
 
   function createSubscriptions() {
     return [
-      subscribeForegroundEntry(stores, permissions.refreshPermissions),
+      subscribeForegroundEntry(stores, refreshLocationState),
       ...tracker.createSubscriptions(),
     ];
   }

@@ -9,6 +9,15 @@ import { canReadLocation } from './permissions.js';
 
 const WATCH_RETRY_DELAY_MS = 5 * SECOND_MS;
 
+// A task cannot be restarted from the background, so neither permissions that could not be read nor
+// location services that are off are a reason to stop it.
+function isTaskPermitted(permissions) {
+  return (
+    permissions === null ||
+    (permissions.foreground === 'granted' && permissions.background === 'granted')
+  );
+}
+
 /**
  * Holds the app's single location subscription: the background task while sharing with background
  * permission, else a foreground watch while the app is visible and needs a position, else none.
@@ -26,10 +35,9 @@ export function createLocationTracker({ device, stores, onFix, refreshPermission
     return {
       isRunning,
       isForeground,
-      // Kept while location services are off: it could not be restarted from the background.
-      needsTask:
-        isSharing && permissions?.foreground === 'granted' && permissions.background === 'granted',
-      needsWatch: isForeground && canReadLocation(permissions) && (isSharing || watcherCount > 0),
+      isLocationAvailable: canReadLocation(permissions),
+      needsTask: isSharing && isTaskPermitted(permissions),
+      needsWatch: isForeground && (isSharing || watcherCount > 0),
       ...getIndicatorText(
         stores.sharing.getState().sharesByGroupId,
         stores.groups.getState().groupsById,
@@ -75,17 +83,27 @@ export function createLocationTracker({ device, stores, onFix, refreshPermission
     }
   }
 
-  const updateSubscription = createSerialTask(async () => {
-    const { isRunning, isForeground, needsTask, needsWatch, title, body } = getRequirements();
-    if (isRunning && !needsTask) {
-      await logFailure('Stopping the location task', stopTask());
+  async function updateTask({ isForeground, isLocationAvailable, needsTask, title, body }) {
+    if (!needsTask) {
+      await stopTask();
+    } else if (!isLocationAvailable) {
+      // On Android a task that starts while location services are off never delivers a fix, so it
+      // is started again once they are on.
+      taskIndicatorText = undefined;
     } else if (isForeground) {
       // Android refuses to start a foreground service from the background.
-      await logFailure('Starting the location task', startTask({ title, body }));
+      await startTask({ title, body });
+    }
+  }
+
+  const updateSubscription = createSerialTask(async () => {
+    const requirements = getRequirements();
+    if (requirements.isRunning) {
+      await logFailure('Updating the location task', updateTask(requirements));
     }
 
     const isTaskRunning = Boolean(taskIndicatorText);
-    if (needsWatch && !isTaskRunning) {
+    if (requirements.needsWatch && requirements.isLocationAvailable && !isTaskRunning) {
       await startWatch();
     } else {
       stopWatch();

@@ -147,6 +147,39 @@ describe('subscription', () => {
     expect(location.getSubscriptionCount()).toBe(0);
   });
 
+  test('keeps the task of a running share when the permissions cannot be read', async () => {
+    await app.startSharing();
+    await app.killApp();
+    jest.spyOn(location, 'getPermissions').mockRejectedValue(new Error('No permissions module'));
+
+    await app.emitFix();
+
+    expect(location.getBackgroundIndicator()).not.toBeNull();
+  });
+
+  describe('after a restart with location services off', () => {
+    let startBackgroundUpdates;
+    beforeEach(async () => {
+      await app.startSharing();
+      location.setPermissions({ areServicesEnabled: false });
+      startBackgroundUpdates = jest.spyOn(location, 'startBackgroundUpdates');
+      await app.restartApp();
+    });
+
+    test('does not replace the task, which would cancel its location request', () => {
+      expect(startBackgroundUpdates).not.toHaveBeenCalled();
+    });
+
+    test('restarts the task once they are on', async () => {
+      startBackgroundUpdates.mockClear();
+
+      location.setPermissions({ areServicesEnabled: true });
+      await advanceTime(5 * SECOND_MS);
+
+      expect(startBackgroundUpdates).toHaveBeenCalledTimes(1);
+    });
+  });
+
   test('replaces a watch that has failed', async () => {
     app.services.location.watchOwnPosition();
     await flushPromises();
@@ -187,6 +220,40 @@ describe('own position', () => {
     await app.emitFix({ x: 10, y: 20, delayMs: -HOUR_MS });
 
     expect(app.getState('location').ownFix).toMatchObject(getPositionAtPixel(10, 20));
+  });
+
+  test('stays while a stationary phone delivers no new fix', async () => {
+    await app.emitFix();
+
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(app.getState('location').ownFix).not.toBeNull();
+  });
+
+  test('is unknown on returning to the app an hour after the last fix', async () => {
+    await app.emitFix();
+    await app.setForeground(false);
+    await advanceTime(HOUR_MS);
+
+    await app.setForeground(true);
+
+    expect(app.getState('location').ownFix).toBeNull();
+  });
+
+  test('is unknown on returning to the map an hour after the last fix', async () => {
+    await app.emitFix();
+    releaseWatch();
+    await advanceTime(HOUR_MS);
+
+    app.services.location.watchOwnPosition();
+
+    expect(app.getState('location').ownFix).toBeNull();
+  });
+
+  test('is not taken from a fix that the system cached an hour ago', async () => {
+    await app.emitFix({ timestampMs: Date.now() - HOUR_MS });
+
+    expect(app.getState('location').ownFix).toBeNull();
   });
 
   test('is no longer read once released', async () => {
