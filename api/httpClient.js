@@ -3,7 +3,7 @@ import { AppError } from '../utils/appError.js';
 import { SECOND_MS } from '../utils/timeUnits.js';
 import { toAppError } from './httpErrors.js';
 
-const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 /**
  * @typedef {object} HttpClientOptions

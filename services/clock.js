@@ -7,14 +7,24 @@ export function createClock(clockStore) {
 
   /**
    * A response bounds the true offset. The current offset is kept while it lies within the bounds,
-   * so that a correct device clock stays exact and slow responses cause no jitter.
+   * so that a correct device clock stays exact. Otherwise it moves just inside them, and not to
+   * their middle: the bounds of a request that was suspended with the app are hours apart.
    */
   function recordServerDate({ dateMs, sentAtMs, receivedAtMs }) {
     const minOffsetMs = dateMs - receivedAtMs;
     const maxOffsetMs = dateMs + MAX_DATE_HEADER_LAG_MS - sentAtMs;
-    if (getOffsetMs() < minOffsetMs || getOffsetMs() > maxOffsetMs) {
-      clockStore.setState({ offsetMs: Math.round((minOffsetMs + maxOffsetMs) / 2) });
+    if (getOffsetMs() < minOffsetMs) {
+      clockStore.setState({ offsetMs: minOffsetMs + MAX_DATE_HEADER_LAG_MS / 2 });
+    } else if (getOffsetMs() > maxOffsetMs) {
+      clockStore.setState({ offsetMs: maxOffsetMs - MAX_DATE_HEADER_LAG_MS / 2 });
     }
+  }
+
+  /** Calls `listener(correctionMs)` when the offset changes; negative if the clock was ahead. */
+  function subscribeCorrection(listener) {
+    return clockStore.subscribe((state, previousState) =>
+      listener(state.offsetMs - previousState.offsetMs),
+    );
   }
 
   return {
@@ -22,5 +32,6 @@ export function createClock(clockStore) {
     toServerTimeMs: (deviceTimeMs) => deviceTimeMs + getOffsetMs(),
     toDeviceTimeMs: (serverTimeMs) => serverTimeMs - getOffsetMs(),
     recordServerDate,
+    subscribeCorrection,
   };
 }

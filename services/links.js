@@ -3,7 +3,7 @@ import { parseInviteCode } from '../utils/inviteCode.js';
 
 /** Holds an opened invite link or a tapped notification until navigation can act on it. */
 export function createLinkService({ device, stores }) {
-  let lastInitialUrl = null;
+  let launchInviteCode = null;
 
   function handleUrl(url) {
     const inviteCode = parseInviteCode(url);
@@ -14,15 +14,29 @@ export function createLinkService({ device, stores }) {
 
   async function readInitialUrl() {
     const url = await logFailure('Reading the initial URL', device.system.getInitialUrl());
-    if (url && url !== lastInitialUrl) {
-      lastInitialUrl = url;
-      handleUrl(url);
+    const inviteCode = url && parseInviteCode(url);
+    if (inviteCode && inviteCode !== launchInviteCode) {
+      launchInviteCode = inviteCode;
+      if (inviteCode !== stores.links.getState().ignoredLaunchInviteCode) {
+        stores.links.setState({ pendingInviteCode: inviteCode });
+      }
+    }
+  }
+
+  // Android reports the launch link again each time it restores the app. That would rejoin a group
+  // that the user has left, or show "Invite not found" after the invite was regenerated.
+  function ignoreOutdatedLaunchLink({ groupsById }, previousState) {
+    const hasLaunchInvite = (groups) =>
+      Object.values(groups).some(({ inviteCode }) => inviteCode === launchInviteCode);
+    if (hasLaunchInvite(previousState.groupsById) && !hasLaunchInvite(groupsById)) {
+      stores.links.setState({ ignoredLaunchInviteCode: launchInviteCode });
     }
   }
 
   function createSubscriptions() {
     return [
       device.system.subscribeUrl(handleUrl),
+      stores.groups.subscribe(ignoreOutdatedLaunchLink),
       device.notifications.subscribeResponse(({ groupId }) =>
         stores.links.setState({ pendingGroupId: groupId }),
       ),

@@ -16,6 +16,7 @@ import { createStore } from 'zustand/vanilla';
  * @property {string | null} sessionId null until the server has confirmed the share.
  * @property {number | null} sessionStartedAtMs
  * @property {string} optionId The duration option that the user chose.
+ * @property {number} chosenAtMs When the user chose that option.
  * @property {number} startedAtMs
  * @property {number | null} endsAtMs null means until stopped.
  * @property {boolean} hasEndNotification Whether the system will announce the end.
@@ -40,7 +41,7 @@ const INITIAL_STATES = {
   floors: { ownLevelsByMapId: {}, lastChosenMapId: null },
   groups: { groupsById: {}, loadStatus: 'loading', loadError: null },
   lifecycle: { isRunning: false, isForeground: false, foregroundSinceMs: null },
-  links: { pendingInviteCode: null, pendingGroupId: null },
+  links: { pendingInviteCode: null, pendingGroupId: null, ignoredLaunchInviteCode: null },
   location: {
     permissions: null,
     ownFix: null,
@@ -71,6 +72,6 @@ export function resetAccountStores(stores) {
   for (const name of ACCOUNT_STORE_NAMES) {
     stores[name].setState(INITIAL_STATES[name]);
   }
-  stores.links.setState({ pendingGroupId: null });
+  stores.links.setState({ pendingGroupId: null, ignoredLaunchInviteCode: null });
   stores.location.setState({ ownFix: null });
 }

@@ -8,7 +8,7 @@ const PERSISTED_FIELDS_BY_STORE_NAME = {
   clock: ['offsetMs'],
   floors: ['ownLevelsByMapId', 'lastChosenMapId'],
   groups: ['groupsById'],
-  links: ['pendingInviteCode'],
+  links: ['pendingInviteCode', 'ignoredLaunchInviteCode'],
   mapPickup: ['attemptedVersionsByMapId', 'isDeclinedByMapId'],
   session: ['user'],
   sharing: ['sharesByGroupId', 'pendingStopsByGroupId'],

@@ -60,6 +60,52 @@ test('a correct device clock is not disturbed by a slow response', async () => {
   expect(app.services.clock.getTimeMs()).toBe(Date.now());
 });
 
+test('a request that was suspended for an hour corrects the clock to within a second', async () => {
+  const { clock } = (await createGroupFixture()).services;
+  const dateMs = Date.now() + 5 * SECOND_MS;
+
+  clock.recordServerDate({ dateMs, sentAtMs: Date.now() - HOUR_MS, receivedAtMs: Date.now() });
+
+  expect(Math.abs(clock.getTimeMs() - dateMs)).toBeLessThan(SECOND_MS);
+});
+
+describe('a share started offline, after the device clock was set 5 hours forward,', () => {
+  let app;
+  beforeEach(async () => {
+    app = await createGroupFixture();
+    await app.setOnline(false);
+    advanceTimeWithoutTimers(5 * HOUR_MS);
+    app.server.setClockOffset(-5 * HOUR_MS);
+    await app.startSharing('oneHour');
+  });
+
+  test('lasts one hour', async () => {
+    await app.setOnline(true);
+
+    const endsAtMs = Date.parse(app.getServerSession().endsAt);
+    expect(formatRemainingTime(endsAtMs - app.server.getTimeMs())).toBe('1:00');
+  });
+
+  test('sends its next fix', async () => {
+    await app.setOnline(true);
+
+    await app.emitFix();
+
+    expect(app.listSentPositions()).toHaveLength(1);
+  });
+
+  test('does not send an old fix as a current one', async () => {
+    await app.emitFix();
+    await advanceTime(10 * MINUTE_MS);
+
+    await app.setOnline(true);
+    await advanceTime(SECOND_MS);
+
+    const minCurrentMs = app.server.getTimeMs() - MINUTE_MS;
+    expect(app.listSentPositions().filter(({ ts }) => Date.parse(ts) > minCurrentMs)).toEqual([]);
+  });
+});
+
 test('the offset is known after a restart without a network', async () => {
   const app = await createGroupFixture({
     beforeStart: ({ server }) => server.setClockOffset(HOUR_MS),

@@ -172,6 +172,15 @@ describe('in the background without a share', () => {
 
     expect(getConnection().isRelayConnected).toBe(true);
   });
+
+  test('returning opens one socket', async () => {
+    await app.setForeground(false);
+    const initialCount = app.server.getConnectionAttemptCount();
+
+    await app.setForeground(true);
+
+    expect(app.server.getConnectionAttemptCount()).toBe(initialCount + 1);
+  });
 });
 
 describe('in the background with a share', () => {
@@ -194,6 +203,16 @@ describe('in the background with a share', () => {
     expect(listForegroundStates()).toEqual([false, false]);
   });
 
+  test('returning does not wait for the backoff', async () => {
+    app.server.setNetworkMode('down');
+    await advanceTime(2 * MINUTE_MS);
+    app.server.setNetworkMode('up');
+
+    await app.setForeground(true);
+
+    expect(getConnection().isRelayConnected).toBe(true);
+  });
+
   test('a socket that died unnoticed is replaced within 2 s of returning', async () => {
     app.server.holdNextResponse('foreground:set');
 
@@ -201,6 +220,38 @@ describe('in the background with a share', () => {
     await advanceTime(1.9 * SECOND_MS);
 
     expect(app.server.listRequests('connect')).toHaveLength(2);
+  });
+});
+
+describe('started by the background task', () => {
+  beforeEach(async () => {
+    await app.startSharing();
+    await app.killApp();
+  });
+
+  test('a runtime that lives for one fix opens no socket', async () => {
+    const initialCount = app.server.getConnectionAttemptCount();
+
+    await app.emitFix();
+    await advanceTime(2 * SECOND_MS);
+
+    expect(app.server.getConnectionAttemptCount()).toBe(initialCount);
+  });
+
+  test('a runtime that keeps running connects', async () => {
+    await app.emitFix();
+
+    await app.emitFix({ delayMs: 20 * SECOND_MS });
+
+    expect(getConnection().isRelayConnected).toBe(true);
+  });
+
+  test('opening the app connects at once', async () => {
+    await app.emitFix();
+
+    await app.openApp();
+
+    expect(getConnection().isRelayConnected).toBe(true);
   });
 });
 

@@ -1,4 +1,5 @@
 import { createFakeDevice } from '../../dev/fakes/index.js';
+import { createGroupFixture } from '../../testing/groupFixture.js';
 import { createTestServer } from '../../testing/server/index.js';
 import { flushPromises, startTestServices } from '../../testing/testServices.js';
 
@@ -38,6 +39,31 @@ test('a cleared launch link does not return with a second start', async () => {
   await services.start();
 
   expect(getPendingInviteCode(services)).toBeNull();
+});
+
+describe('after leaving the group whose link launched the app', () => {
+  let app;
+  let inviteUrl;
+  beforeEach(async () => {
+    app = await createGroupFixture();
+    inviteUrl = app.getGroup().inviteUrl;
+    app.device.system.setInitialUrl(inviteUrl);
+    await app.restartApp();
+    app.services.links.clearPendingInvite();
+    await app.services.groups.leaveGroup(app.groupId);
+  });
+
+  test('a restart that reports the same launch link does not rejoin', async () => {
+    await app.restartApp();
+
+    expect(getPendingInviteCode(app.services)).toBeNull();
+  });
+
+  test('opening the link again rejoins', () => {
+    app.device.system.emitUrl(inviteUrl);
+
+    expect(getPendingInviteCode(app.services)).not.toBeNull();
+  });
 });
 
 test('a URL without an invite is ignored', async () => {

@@ -1,5 +1,5 @@
 import { createStoredRecord } from '../../stores/persistence.js';
-import { DAY_MS } from '../../utils/timeUnits.js';
+import { DAY_MS, hasElapsed } from '../../utils/timeUnits.js';
 
 const TOKEN_REFRESH_AGE_MS = DAY_MS;
 
@@ -27,7 +27,7 @@ export function createCredentialService({ device, stores, clock, api }) {
 
   async function refreshTokenIfDue() {
     const { token, issuedAtMs } = stores.credentials.getState();
-    if (token && clock.getTimeMs() - issuedAtMs >= TOKEN_REFRESH_AGE_MS) {
+    if (token && hasElapsed(TOKEN_REFRESH_AGE_MS, issuedAtMs, clock.getTimeMs())) {
       const response = await api.refreshToken();
       await saveCredentials(response.token, stores.session.getState().phoneNumber);
     }

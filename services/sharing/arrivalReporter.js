@@ -1,10 +1,10 @@
 import { logFailure } from '../../utils/asyncTasks.js';
 import { createArrivalDetector } from './arrivalDetector.js';
 import { getMapContext } from './mapContext.js';
-import { isFixAccepted } from './sharingRules.js';
+import { isFixAccepted, isFixCurrent } from './sharingRules.js';
 
 /** Reports the user's arrivals to the groups that they share with. A failed report is dropped. */
-export function createArrivalReporter({ stores, api, shares }) {
+export function createArrivalReporter({ stores, clock, api, shares }) {
   const detectorsByGroupId = new Map();
 
   function getDetector(groupId, share, mapId) {
@@ -22,7 +22,9 @@ export function createArrivalReporter({ stores, api, shares }) {
     }
     const detector = getDetector(groupId, share, venueMap.id);
     const area = detector.detectArrival(venueMap, { ...fix, floorLevel });
-    return area && { mapId: venueMap.id, areaId: area.id };
+    // A notice carries no time, and the system can deliver a fix minutes late.
+    const isReported = area && isFixCurrent(fix, clock.getTimeMs());
+    return isReported ? { mapId: venueMap.id, areaId: area.id } : null;
   }
 
   // Of several arrivals in one batch, only the last says where the user is.

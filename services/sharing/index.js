@@ -1,7 +1,11 @@
 import { hasShares } from '../../stores/selectors.js';
 import { AppError } from '../../utils/appError.js';
 import { hasElapsed, SECOND_MS } from '../../utils/timeUnits.js';
-import { repeatWhile, subscribeNetworkAvailable } from '../storeEvents.js';
+import {
+  repeatWhile,
+  subscribeForegroundEntry,
+  subscribeNetworkAvailable,
+} from '../storeEvents.js';
 import { createArrivalReporter } from './arrivalReporter.js';
 import { createLocalShares } from './localShares.js';
 import { createPositionPublisher } from './positionPublisher.js';
@@ -18,6 +22,7 @@ export function createSharingService(dependencies) {
   const syncSessions = createSessionSync({ ...dependencies, shares });
   const publisher = createPositionPublisher({ ...dependencies, shares });
   const arrivalReporter = createArrivalReporter({ ...dependencies, shares });
+  const stopCountsByGroupId = new Map();
   let polledAtMs = -Infinity;
 
   const getShareOptions = (nowMs) => listShareOptions(nowMs, config.extraShareDurations);
@@ -43,12 +48,16 @@ export function createSharingService(dependencies) {
   }
 
   async function startSharing(groupId, optionId) {
+    const initialStopCount = stopCountsByGroupId.get(groupId);
     await location.requestForegroundPermission();
     const { problem } = stores.location.getState();
     if (problem) {
       throw new AppError('location_unavailable', `Cannot share with location problem "${problem}"`);
     }
     const hasEndNotification = await notices.requestPermission();
+    if (stopCountsByGroupId.get(groupId) !== initialStopCount) {
+      return;
+    }
 
     const option = getShareOptions(clock.getTimeMs()).find(({ id }) => id === optionId);
     if (!option) {
@@ -68,6 +77,7 @@ export function createSharingService(dependencies) {
 
   /** Stops sending at once. The server is told now, or whenever it can next be reached. */
   async function stopSharing(groupId) {
+    stopCountsByGroupId.set(groupId, (stopCountsByGroupId.get(groupId) ?? 0) + 1);
     const cancelling = shares.stopShare(groupId);
     syncSessions();
     await Promise.all([cancelling, persistence.waitForWrites(), location.updateSubscription()]);
@@ -86,7 +96,8 @@ export function createSharingService(dependencies) {
       ...publisher.createSubscriptions(),
       relay.subscribeEvent('connect', syncSessions),
       subscribeNetworkAvailable(stores, syncSessions),
-      stores.lifecycle.subscribe(({ isRunning }) => isRunning && checkShares()),
+      clock.subscribeCorrection(syncSessions),
+      subscribeForegroundEntry(stores, checkShares),
       repeatWhile(
         [stores.lifecycle, stores.sharing],
         isTimerRequired,

@@ -1,7 +1,11 @@
+import { REQUEST_TIMEOUT_MS } from '../../api/httpClient.js';
 import { removeEntry, setEntry } from '../../stores/entries.js';
 import { selectMember } from '../../stores/selectors.js';
+import { SECOND_MS } from '../../utils/timeUnits.js';
 import { createEndNotifier } from './endNotifier.js';
 import { getShareStatus, isShareExpired } from './sharingRules.js';
+
+const MIN_CLOCK_ERROR_MS = 5 * SECOND_MS;
 
 /** Returns why the server's latest `session` ends `share`, or null when it does not. */
 function findEndReason(share, session) {
@@ -60,6 +64,7 @@ export function createLocalShares(dependencies) {
       sessionId: null,
       sessionStartedAtMs: null,
       optionId,
+      chosenAtMs: clock.getTimeMs(),
       startedAtMs: getShare(groupId)?.startedAtMs ?? clock.getTimeMs(),
       endsAtMs,
       hasEndNotification,
@@ -78,8 +83,9 @@ export function createLocalShares(dependencies) {
     });
   }
 
-  function queueStop(groupId, sessionId, { isOtherDevice = false } = {}) {
-    const stop = { sessionId, stoppedAtMs: clock.getTimeMs(), isOtherDevice };
+  /** @param {Partial<import('../../stores/index.js').PendingStop>} [overrides] */
+  function queueStop(groupId, sessionId, overrides) {
+    const stop = { sessionId, stoppedAtMs: clock.getTimeMs(), isOtherDevice: false, ...overrides };
     setEntry(stores.sharing, 'pendingStopsByGroupId', groupId, stop);
   }
 
@@ -111,9 +117,10 @@ export function createLocalShares(dependencies) {
   /** Ends a share that the user did not stop, and tells them. */
   function endShare(groupId, reason = 'ended') {
     const share = getShare(groupId);
-    // The server may still hold the longer session that this share was meant to replace.
+    // The server may still hold the longer session that this share was meant to replace. Its request
+    // was sent before `chosenAtMs`, so a much later session is another device's.
     if (share.sessionId === null) {
-      queueStop(groupId, null);
+      queueStop(groupId, null, { stoppedAtMs: share.chosenAtMs + REQUEST_TIMEOUT_MS });
     }
     removeShare(groupId);
     return endNotifier.announceEnd(groupId, share, reason);
@@ -142,15 +149,22 @@ export function createLocalShares(dependencies) {
     }
   }
 
-  // Notifications are scheduled in device time.
-  function handleClockOffsetChange() {
-    listShares().forEach(([groupId, share]) => endNotifier.scheduleEndNotice(groupId, share));
+  function handleClockCorrection(correctionMs) {
+    for (const [groupId, share] of listShares()) {
+      // An end that was chosen offline, on a clock that was ahead, is later than the user meant.
+      const hasUnconfirmedEnd = share.sessionId === null && share.endsAtMs !== null;
+      if (hasUnconfirmedEnd && correctionMs <= -MIN_CLOCK_ERROR_MS) {
+        storeShare(groupId, { ...share, endsAtMs: share.endsAtMs + correctionMs });
+      }
+      // Notifications are scheduled in device time.
+      endNotifier.scheduleEndNotice(groupId, getShare(groupId));
+    }
   }
 
   function createSubscriptions() {
     return [
       stores.groups.subscribe(handleGroupsChange),
-      stores.clock.subscribe(handleClockOffsetChange),
+      clock.subscribeCorrection(handleClockCorrection),
       stores.connection.subscribe(updateStatuses),
       stores.location.subscribe(updateStatuses),
     ];

@@ -105,8 +105,18 @@ export function createPositionPublisher({ stores, clock, api, relay, shares }) {
     }
   }
 
+  // Friends would take a fix that was timed on a clock that was ahead for a current one.
+  function correctFixTime(correctionMs) {
+    if (latestFix && correctionMs < 0) {
+      latestFix = { ...latestFix, timestampMs: latestFix.timestampMs + correctionMs };
+    }
+  }
+
   function createSubscriptions() {
-    return [relay.subscribeEvent('position:request', handlePositionRequest)];
+    return [
+      relay.subscribeEvent('position:request', handlePositionRequest),
+      clock.subscribeCorrection(correctFixTime),
+    ];
   }
 
   return { createSubscriptions, recordFixes, publishDuePositions };

@@ -5,7 +5,8 @@ import { hasElapsed, MINUTE_MS, SECOND_MS } from '../../utils/timeUnits.js';
 
 const MAX_ACCURACY_M = 100;
 const MIN_MOVEMENT_M = 5;
-const MOVING_INTERVAL_MS = 10 * SECOND_MS;
+// Just under 10 s: in the background only fixes drive the checks, and they are not exactly 5 s apart.
+const MOVING_INTERVAL_MS = 9.5 * SECOND_MS;
 // Under a minute although checks are seconds apart, and over the 55 s within which the server
 // withholds a second position from a friend in the background.
 const HEARTBEAT_INTERVAL_MS = 56 * SECOND_MS;
@@ -20,6 +21,10 @@ export function isShareExpired(share, nowMs) {
 /** Whether `fix` may be sent, or count towards an arrival, in `share`. */
 export function isFixAccepted(fix, share) {
   return fix.accuracyM <= MAX_ACCURACY_M && fix.timestampMs >= share.startedAtMs;
+}
+
+export function isFixCurrent(fix, nowMs) {
+  return nowMs - fix.timestampMs <= MAX_CURRENT_FIX_AGE_MS;
 }
 
 function hasMoved(message, sentMessage) {
@@ -62,8 +67,7 @@ export function getShareStatus(share, { location, connection, nowMs }) {
   if (!connection.isRelayConnected) {
     return 'reconnecting';
   }
-  const minTimestampMs = Math.max(share.startedAtMs, nowMs - MAX_CURRENT_FIX_AGE_MS);
-  if (!ownFix || ownFix.timestampMs < minTimestampMs) {
+  if (!ownFix || ownFix.timestampMs < share.startedAtMs || !isFixCurrent(ownFix, nowMs)) {
     return 'waitingForGps';
   }
   if (!isFixAccepted(ownFix, share)) {

@@ -47,6 +47,18 @@ describe('signing in', () => {
     expect(storedText).not.toContain(services.stores.credentials.getState().token);
   });
 
+  test('a token issued while the device clock is a year ahead is still refreshed', async () => {
+    server.setClockOffset(-365 * DAY_MS);
+    await services.auth.verifyCode(PHONE_NUMBER, SIGN_IN_CODE);
+    await flushPromises();
+    advanceTimeWithoutTimers(2 * DAY_MS);
+
+    server.closeConnections();
+    await advanceTime(SECOND_MS);
+
+    expect(server.listRequests('POST /auth/refresh')).not.toEqual([]);
+  });
+
   test('a wrong code is refused', async () => {
     await expect(services.auth.verifyCode(PHONE_NUMBER, '000000')).rejects.toMatchObject({
       code: 'unauthorized',

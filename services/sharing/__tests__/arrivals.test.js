@@ -108,6 +108,17 @@ describe('on a one-floor map', () => {
     expect(listArrivalAreaIds()).toEqual([]);
   });
 
+  test('fixes that are delivered minutes late report no arrival', async () => {
+    const timestampMs = Date.now() + SECOND_MS;
+
+    await emitFixes(
+      { ...INSIDE, timestampMs, delayMs: 10 * MINUTE_MS },
+      { ...INSIDE, timestampMs: timestampMs + SECOND_MS },
+    );
+
+    expect(listArrivalAreaIds()).toEqual([]);
+  });
+
   test('nothing is reported without a share', async () => {
     app.services.location.watchOwnPosition();
     await app.stopSharing();

@@ -56,6 +56,16 @@ describe('rate', () => {
     expect(listSendingIntervalsMs()).toEqual([10_000, 10_000, 10_000]);
   });
 
+  test('is every second fix when fixes come just under 5 s apart and no timer runs', async () => {
+    await app.setForeground(false);
+
+    for (let index = 0; index <= 4; index += 1) {
+      await app.emitFix({ x: 300 + index * 10, delayMs: 4950 });
+    }
+
+    expect(listSendingIntervalsMs()).toEqual([9900, 9900]);
+  });
+
   test('does not count 5 m or less as moving', async () => {
     await app.emitFix({ x: 300 });
 

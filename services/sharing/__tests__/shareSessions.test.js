@@ -107,6 +107,19 @@ describe('starting offline', () => {
     expect(Date.parse(app.getServerSession().endsAt)).toBe(expectedEndMs);
   });
 
+  test('is confirmed before the background task of a killed app returns', async () => {
+    await app.startSharing();
+    await app.killApp();
+    await app.setOnline(true);
+    setTimeout(app.server.holdNextResponse(START_ROUTE), 3 * SECOND_MS);
+
+    const sessionIdOnReturn = app.emitFix().then(() => app.getShare().sessionId);
+    await flushPromises();
+    await advanceTime(3 * SECOND_MS);
+
+    expect(await sessionIdOnReturn).toBe(app.getServerSession().id);
+  });
+
   test('can be cancelled, and then never begins', async () => {
     await app.startSharing();
 
@@ -190,6 +203,20 @@ describe('stopping', () => {
     expect(app.getServerSession()).toBe(newerSession);
   });
 
+  test('a pending share that expired does not end a newer share of another device', async () => {
+    await app.setOnline(false);
+    await app.startSharing('oneHour');
+    await app.killApp();
+    advanceTimeWithoutTimers(30 * MINUTE_MS);
+    const newerSession = app.server.startShare(app.groupId, app.user.id);
+    advanceTimeWithoutTimers(HOUR_MS);
+
+    await app.setOnline(true);
+    await app.openApp();
+
+    expect(app.getServerSession()).toBe(newerSession);
+  });
+
   test('offline does not end a newer share of this device', async () => {
     await app.startSharing();
     await app.setOnline(false);
@@ -211,6 +238,14 @@ describe('stopping', () => {
     await flushPromises();
 
     expect(app.getServerSession()).toBeNull();
+    await expectSendingStopped();
+  });
+
+  test('wins over a change that is still waiting for a permission', async () => {
+    await app.startSharing('oneHour');
+
+    await Promise.all([app.startSharing('untilStopped'), app.stopSharing()]);
+
     await expectSendingStopped();
   });
 
