@@ -72,6 +72,7 @@ export function CountryPickerContent({ selectedRegionCode, onSelectRegion, onClo
         )}
         // Shrinks to fit, so that the sheet keeps its full height whatever the result count.
         style={{ height }}
+        windowSize={5}
       />
     </>
   );
