@@ -43,7 +43,8 @@ export function createGroupService({ stores, api, relay, notices, sharing }) {
     }
   }
 
-  // A list that was requested before a join or a removal would undo it, so it is requested again.
+  // No revision orders a join, a removal or the arrivals switch. A list that was requested before
+  // one would undo it, so it is requested again.
   async function fetchCurrentGroups() {
     const initialChangeCount = membershipChangeCount;
     const groups = await api.listGroups();
@@ -94,6 +95,7 @@ export function createGroupService({ stores, api, relay, notices, sharing }) {
 
   async function setArrivalsOn(groupId, isOn) {
     const { arrivalsOn } = await api.updateMember(groupId, getUserId(), { arrivalsOn: isOn });
+    membershipChangeCount += 1;
     updateGroup(groupId, { arrivalsOn });
     if (arrivalsOn) {
       await notices.requestPermission();

@@ -24,9 +24,14 @@ test('an aborted search rejects as cancelled', async () => {
   await expect(searching).rejects.toMatchObject({ code: 'cancelled' });
 });
 
-test('a thumbnail comes from the server until the map is installed', async () => {
+test('a thumbnail comes from the server', async () => {
   const [summary] = await services.catalog.searchMaps({});
+
   expect(services.catalog.getThumbnailUri(summary)).toBe(SERVER_URL + summary.thumbnailUrl);
+});
+
+test('the thumbnail of an installed map comes from its file', async () => {
+  const [summary] = await services.catalog.searchMaps({});
 
   await services.maps.installMap(summary.id);
 

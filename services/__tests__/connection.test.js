@@ -29,19 +29,24 @@ describe('the offline banner', () => {
     expect([...offlineStates]).toEqual([false]);
   });
 
-  test.each(['silent', 'down'])(
-    'shows while the network is %s, until it recovers',
-    async (mode) => {
+  describe.each(['silent', 'down'])('after 90 s with the network %s', (mode) => {
+    beforeEach(async () => {
       app.server.setNetworkMode(mode);
       await advanceTime(90 * SECOND_MS);
-      expect(getConnection().isOffline).toBe(true);
+    });
 
+    test('shows', () => {
+      expect(getConnection().isOffline).toBe(true);
+    });
+
+    test('disappears when the network recovers', async () => {
       app.server.setNetworkMode('up');
+
       await advanceTime(30 * SECOND_MS);
 
       expect(getConnection()).toMatchObject({ isOffline: false, isRelayConnected: true });
-    },
-  );
+    });
+  });
 
   test('shows within 15 s of an unacknowledged publish', async () => {
     await app.startSharing();
@@ -255,15 +260,36 @@ describe('started by the background task', () => {
   });
 });
 
-test('started with no network, the app opens its stored data under the banner', async () => {
-  app.server.setMeetingPoint(app.groupId, app.friend.id, { label: 'Gate' });
-  await app.sendFriendPosition();
-  await app.setOnline(false);
+describe('started with no network, the app', () => {
+  beforeEach(async () => {
+    app.server.setMeetingPoint(app.groupId, app.friend.id, { label: 'Gate' });
+    await app.sendFriendPosition();
+    await app.setOnline(false);
+    await app.restartApp();
+  });
 
-  await app.restartApp();
+  test('shows the offline banner at once', () => {
+    expect(getConnection().isOffline).toBe(true);
+  });
 
-  expect(getConnection().isOffline).toBe(true);
-  expect(app.getGroup()).toMatchObject({ name: 'Ski', meetingPoint: { label: 'Gate' } });
-  expect(app.getState('maps').installedMapsById).toHaveProperty('larkfield');
-  expect(app.getFriendPosition()).toBeUndefined();
+  test('has its groups with their meeting points', () => {
+    expect(app.getGroup()).toMatchObject({ name: 'Ski', meetingPoint: { label: 'Gate' } });
+  });
+
+  test('has its installed maps', () => {
+    expect(app.getState('maps').installedMapsById).toHaveProperty('larkfield');
+  });
+
+  test('reads the own position', async () => {
+    app.services.location.watchOwnPosition();
+    await flushPromises();
+
+    await app.emitFix();
+
+    expect(app.getState('location').ownFix).not.toBeNull();
+  });
+
+  test('has no position of a friend', () => {
+    expect(app.getFriendPosition()).toBeUndefined();
+  });
 });

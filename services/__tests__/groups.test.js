@@ -110,6 +110,12 @@ describe('a slow list response', () => {
     expect(listGroupNames()).toEqual(['Surf']);
   });
 
+  test('does not undo the arrivals switch', async () => {
+    await runDuringLoad(() => groups.setArrivalsOn(app.groupId, false));
+
+    expect(app.getGroup().arrivalsOn).toBe(false);
+  });
+
   test('does not drop a group that was created meanwhile', async () => {
     await runDuringLoad(() => groups.createGroup('Work'));
 

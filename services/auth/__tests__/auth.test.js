@@ -175,16 +175,25 @@ describe('signed in', () => {
 
       expect(getStatus()).toBe('signedIn');
     });
+  });
 
-    test('while secure storage is locked, and the share resumes once it is readable', async () => {
+  describe('after a background start with secure storage locked', () => {
+    let getItem;
+    beforeEach(async () => {
       await app.startSharing();
       await app.killApp();
-      const getItem = jest.spyOn(app.device.secureStorage, 'getItem');
+      getItem = jest.spyOn(app.device.secureStorage, 'getItem');
       getItem.mockRejectedValue(new Error('User interaction is not allowed'));
       await app.emitFix();
-      expect(getStatus()).toBe('signedIn');
+    });
 
+    test('the user stays signed in', () => {
+      expect(getStatus()).toBe('signedIn');
+    });
+
+    test('the share resumes once the storage is readable', async () => {
       getItem.mockRestore();
+
       await app.emitFix({ delayMs: 10 * SECOND_MS });
 
       expect(app.listSentPositions()).toHaveLength(1);

@@ -23,7 +23,7 @@ function addMapWithFloor(floorChanges, mapChanges) {
   app.server.addMap({ ...venueMap, floors: [{ ...venueMap.floors[0], ...floorChanges }] });
 }
 
-test('an installed map survives a restart, and its URLs resolve to its files', async () => {
+test('the URLs of an installed map resolve to its files after a restart', async () => {
   await expect(installMap()).resolves.toBe(true);
 
   await app.restartApp();
@@ -117,17 +117,24 @@ test('a retry downloads only the missing files', async () => {
   expect(app.server.listRequests('GET /img')).toHaveLength(5);
 });
 
-test.each([
+describe.each([
   ['an image', 2500],
   ['the record', 4100],
-])('a disk that fills up at %s installs nothing', async (_name, capacityBytes) => {
-  fileStorage.setCapacityBytes(capacityBytes);
-  await installMap();
-  expect(getDownload().error.code).toBe('storage_full');
+])('a disk that fills up at %s', (_name, capacityBytes) => {
+  beforeEach(async () => {
+    fileStorage.setCapacityBytes(capacityBytes);
+    await installMap();
+  });
 
-  await app.restartApp();
+  test('fails the download with storage_full', () => {
+    expect(getDownload().error.code).toBe('storage_full');
+  });
 
-  expect(getInstalledMap()).toBeUndefined();
+  test('leaves no map installed', async () => {
+    await app.restartApp();
+
+    expect(getInstalledMap()).toBeUndefined();
+  });
 });
 
 describe('an update', () => {

@@ -18,22 +18,22 @@ function listAllNoticeTexts() {
 }
 
 describe('without timers', () => {
-  test('a fix after the end is not sent, and stops the background task', async () => {
-    await app.setForeground(false);
+  describe.each([
+    ['is in the background', () => app.setForeground(false)],
+    ['was killed', () => app.killApp()],
+  ])('when the app %s, a fix after the end', (_name, leaveApp) => {
+    beforeEach(async () => {
+      await leaveApp();
+      await app.emitFix({ delayMs: HOUR_MS });
+    });
 
-    await app.emitFix({ delayMs: HOUR_MS });
+    test('is not sent', () => {
+      expect(app.listSentPositions()).toEqual([]);
+    });
 
-    expect(app.listSentPositions()).toEqual([]);
-    expect(app.device.location.getSubscriptionCount()).toBe(0);
-  });
-
-  test('a fix that wakes a killed app after the end is not sent', async () => {
-    await app.killApp();
-
-    await app.emitFix({ delayMs: HOUR_MS });
-
-    expect(app.listSentPositions()).toEqual([]);
-    expect(app.device.location.getSubscriptionCount()).toBe(0);
+    test('stops the background task', () => {
+      expect(app.device.location.getSubscriptionCount()).toBe(0);
+    });
   });
 
   test('a fix from before the end that is delivered after it is not sent', async () => {
