@@ -12,7 +12,8 @@ export function selectActiveMapId(group, groupPositions) {
   }
   const countsByMapId = new Map();
   for (const { mapId } of Object.values(groupPositions ?? {})) {
-    if (mapId) {
+    // A friend can send any id, and "constructor" would be found in every object keyed by map id.
+    if (mapId && !(mapId in Object.prototype)) {
       countsByMapId.set(mapId, (countsByMapId.get(mapId) ?? 0) + 1);
     }
   }

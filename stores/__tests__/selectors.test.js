@@ -28,3 +28,7 @@ test.each([
 ])('at 16:00, isSessionActive(%j) is %s', (session, expected) => {
   expect(isSessionActive(session, Date.parse('2027-06-12T16:00:00Z'))).toBe(expected);
 });
+
+test('a friend’s mapId that names an inherited object property is not selected', () => {
+  expect(selectActiveMapId({ map: null }, { ben: { mapId: 'constructor' } })).toBeNull();
+});
