@@ -1,7 +1,7 @@
 import { edgeArrowSizes, markerSizes } from '../styles/markers.js';
 import { clusterArrows, clusterMarkers, getDiscRowRect } from './clusters.js';
 import { getDialCenter, isMarkerInView } from './edgeArrows.js';
-import { createCenteredRect, getRectCenter, isOverlappingAny } from './rects.js';
+import { createCenteredRect, expandRect, getRectCenter, isOverlappingAny } from './rects.js';
 import { toScreenPoint } from './viewport.js';
 
 /**

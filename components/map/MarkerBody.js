@@ -15,12 +15,13 @@ const POINTER_LENGTH = headCenterOffset - headDiameter / 2;
  * @param {import('../../geo/markerLayout.js').LabelPlacement} props.labelPlacement
  */
 export function MarkerBody({ discs, members, meetingTitle, labelPlacement, ...pressableProps }) {
+  const isLabelAbove = labelPlacement === 'above';
   return (
     <Pressable
       {...pressableProps}
       style={({ pressed }) => [
         styles.body,
-        labelPlacement === 'above' ? styles.bodyWithLabelAbove : styles.bodyWithLabelBelow,
+        isLabelAbove ? styles.bodyWithLabelAbove : styles.bodyWithLabelBelow,
         pressed && styles.pressedBody,
       ]}
     >
@@ -32,7 +33,7 @@ export function MarkerBody({ discs, members, meetingTitle, labelPlacement, ...pr
         overflowCount={members && labelPlacement === 'hidden' ? members.count - discs.length : 0}
       />
       {labelPlacement !== 'hidden' && (
-        <View style={styles.labels}>
+        <View style={[styles.labels, isLabelAbove ? styles.labelsAbove : styles.labelsBelow]}>
           {meetingTitle && <MarkerLabel title={meetingTitle} tone="meeting" />}
           {members && (
             <MarkerLabel
@@ -53,13 +54,13 @@ const styles = StyleSheet.create({
   body: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
   bodyWithLabelBelow: {
     top: PIN_HEIGHT / 2 - POINTER_LENGTH - headDiameter,
-    gap: POINTER_LENGTH + labelGap,
   },
   bodyWithLabelAbove: {
     bottom: PIN_HEIGHT / 2 + POINTER_LENGTH,
     flexDirection: 'column-reverse',
-    gap: labelGap,
   },
   pressedBody: { opacity: PRESSED_OPACITY },
   labels: { alignItems: 'center', gap: 2 },
+  labelsBelow: { paddingTop: POINTER_LENGTH + labelGap },
+  labelsAbove: { paddingBottom: labelGap },
 });
