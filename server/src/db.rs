@@ -1,6 +1,6 @@
 //! SQLite connections and transactions. Queries run on blocking threads, never on an async worker.
 
-use std::fs::DirBuilder;
+use std::fs::{DirBuilder, File};
 use std::os::unix::fs::DirBuilderExt;
 use std::path::Path;
 use std::sync::Arc;
@@ -161,12 +161,12 @@ fn create_and_migrate(data_directory: &Path) -> anyhow::Result<SqliteConnection>
         .recursive(true)
         .mode(0o700)
         .create(data_directory)?;
+    // Two processes that start together must not both switch to WAL or apply the same migration.
+    let directory = File::open(data_directory)?;
+    directory.lock()?;
     let mut connection = SqliteConnection::establish(&get_database_url(data_directory))?;
     set_pragmas(&mut connection)?;
-    // The lock stops two processes that start together from applying the same migration.
-    connection
-        .immediate_transaction(run_migrations)
-        .map_err(|error| anyhow!(error))?;
+    run_migrations(&mut connection).map_err(|error| anyhow!(error))?;
     Ok(connection)
 }
 

@@ -7,6 +7,8 @@
 use std::collections::HashMap;
 use std::hash::Hash;
 
+use rustc_hash::FxHashMap;
+use smallvec::SmallVec;
 use socketioxide::extract::SocketRef;
 use socketioxide::socket::Sid;
 
@@ -14,11 +16,15 @@ use crate::error::{ApiError, ApiResult};
 use crate::ids::{AuthSessionId, GroupId, ShareSessionId, UserId};
 use crate::timestamp::Timestamp;
 
+/// The keys are random ids that the server generated, so the hash need not resist chosen input.
+/// Most users have one socket, which is stored inline.
+type Multimap<K, V> = FxHashMap<K, SmallVec<[V; 1]>>;
+
 #[derive(Default)]
 pub struct Registry {
-    members_by_group: HashMap<GroupId, Vec<MemberEntry>>,
-    group_ids_by_user: HashMap<UserId, Vec<GroupId>>,
-    sockets_by_user: HashMap<UserId, Vec<SocketEntry>>,
+    members_by_group: Multimap<GroupId, MemberEntry>,
+    group_ids_by_user: Multimap<UserId, GroupId>,
+    sockets_by_user: Multimap<UserId, SocketEntry>,
 }
 
 pub struct MemberEntry {
@@ -96,13 +102,13 @@ impl Registry {
     pub fn get_members(&self, group_id: GroupId) -> &[MemberEntry] {
         self.members_by_group
             .get(&group_id)
-            .map_or(&[], Vec::as_slice)
+            .map_or(&[], SmallVec::as_slice)
     }
 
     pub fn get_group_ids(&self, user_id: UserId) -> &[GroupId] {
         self.group_ids_by_user
             .get(&user_id)
-            .map_or(&[], Vec::as_slice)
+            .map_or(&[], SmallVec::as_slice)
     }
 
     /// Fails unless the user is a member of the group and is sharing with it at `now`.
@@ -131,7 +137,7 @@ impl Registry {
     pub fn get_sockets(&self, user_id: UserId) -> &[SocketEntry] {
         self.sockets_by_user
             .get(&user_id)
-            .map_or(&[], Vec::as_slice)
+            .map_or(&[], SmallVec::as_slice)
     }
 
     pub fn find_socket_mut(&mut self, user_id: UserId, socket_id: Sid) -> Option<&mut SocketEntry> {
@@ -153,14 +159,14 @@ impl Registry {
 
 /// Removes and returns the matching values of `key`. It removes `key` if no value remains.
 fn remove_values<K: Eq + Hash, V>(
-    multimap: &mut HashMap<K, Vec<V>>,
+    multimap: &mut Multimap<K, V>,
     key: K,
     predicate: impl Fn(&V) -> bool,
 ) -> Vec<V> {
     let values = multimap.remove(&key).unwrap_or_default();
     let (removed, remaining): (Vec<V>, Vec<V>) = values.into_iter().partition(predicate);
     if !remaining.is_empty() {
-        multimap.insert(key, remaining);
+        multimap.insert(key, SmallVec::from_iter(remaining));
     }
     removed
 }

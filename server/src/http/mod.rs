@@ -23,6 +23,8 @@ use crate::state::AppState;
 use crate::{auth, catalog, groups, invite_page, sharing, users};
 
 const MAX_BODY_BYTES: usize = 16 * 1024;
+/// Queries, hashes and file reads run on blocking threads, so the workers only parse and serialize.
+const WORKER_COUNT: usize = 2;
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 
 fn register_routes(config: &mut ServiceConfig) {
@@ -49,6 +51,7 @@ pub fn start_server(listener: TcpListener, state: Arc<AppState>) -> io::Result<S
             .wrap(build_default_headers())
             .wrap(from_fn(log_request))
     })
+    .workers(WORKER_COUNT)
     .disable_signals()
     .tcp_nodelay(true)
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)

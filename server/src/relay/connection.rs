@@ -5,7 +5,7 @@ use std::time::Duration;
 
 use serde::Deserialize;
 use socketioxide::SocketIo;
-use socketioxide::extract::{Extension, SocketRef, TryData};
+use socketioxide::extract::{SocketRef, TryData};
 use socketioxide::handler::ConnectHandler;
 
 use super::events::{EventHandler, request_all_positions};
@@ -24,20 +24,16 @@ struct Handshake {
 }
 
 pub fn register_namespace(io: &SocketIo, state: Arc<AppState>) {
-    let middleware_state = Arc::clone(&state);
     let middleware = async move |socket: SocketRef, TryData(handshake): TryData<Handshake>| {
-        admit_socket(middleware_state, socket, handshake.ok())
+        admit_socket(state, socket, handshake.ok())
             .await
             .map_err(|error| {
                 error.log_server_failure();
                 error.code()
             })
     };
-    // The request follows the handshake, because a socket receives nothing before it completes.
-    let connect_handler = async move |Extension(caller): Extension<Caller>| {
-        request_all_positions(&state, caller.user_id);
-    };
-    io.ns("/", connect_handler.with(middleware));
+    // The client may emit before a connect handler runs, so the middleware does all the set-up.
+    io.ns("/", (async || {}).with(middleware));
 }
 
 async fn admit_socket(
@@ -54,9 +50,8 @@ async fn admit_socket(
         .await
         .inspect_err(|_| unregister_socket(&state, caller, &socket))?;
 
-    socket.extensions.insert(caller);
-    // The client may emit before the connect handler runs, so the event handler is attached here.
-    socket.on_fallback(EventHandler::new(Arc::clone(&state), caller));
+    request_all_positions(&state, caller.user_id);
+    socket.on_fallback(EventHandler::new(Arc::clone(&state), caller.user_id));
     socket.on_disconnect(async |socket: SocketRef| socket.close_connection());
     // A disconnect handler would miss a socket that closes during its handshake.
     tokio::spawn(async move {

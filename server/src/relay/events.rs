@@ -12,7 +12,6 @@ use socketioxide::socket::Socket;
 use tokio::task::JoinHandle;
 use utoipa::ToSchema;
 
-use crate::auth::Caller;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::ids::UserId;
 use crate::meeting_points::editing::{clear_meeting_point, set_meeting_point};
@@ -58,10 +57,10 @@ impl MessageHandler<LocalAdapter, Self> for EventHandler {
 }
 
 impl EventHandler {
-    pub fn new(state: Arc<AppState>, caller: Caller) -> Self {
+    pub fn new(state: Arc<AppState>, user_id: UserId) -> Self {
         Self {
             state,
-            user_id: caller.user_id,
+            user_id,
             latest_write: Mutex::default(),
         }
     }
