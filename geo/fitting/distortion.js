@@ -4,7 +4,7 @@ import { createKrigingSystem } from './kriging.js';
 
 /**
  * Separates the residuals of the affine fit into the drawing's smooth distortion and the noise of
- * single control points.
+ * single control points. A site is the position of a control point in the frame of correction.js.
  *
  * @typedef {import('../points.js').Point} Point
  * @typedef {import('./kriging.js').KernelShape & { noiseRatio: number }} DistortionModel
