@@ -1,3 +1,4 @@
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEV_DIRECTORY } from '../../dev/stack/paths.js';
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
@@ -9,6 +10,16 @@ import { createGroup } from './scenarios.js';
 /** Leaves the requests for one tile unanswered, so that a download stays partly complete. */
 function stallDownload(page) {
   return page.route('**/tiles/0/9_12.webp', () => {});
+}
+
+/** Copies a sample map with one change, because an identical package keeps its version. */
+async function createRevisedSource(mapId, parentDirectory) {
+  const sourceDirectory = path.join(parentDirectory, mapId);
+  const manifestPath = path.join(sourceDirectory, 'map.json');
+  await cp(path.join(DEV_DIRECTORY, 'maps', mapId), sourceDirectory, { recursive: true });
+  const manifest = JSON.parse(await readFile(manifestPath, 'utf8'));
+  await writeFile(manifestPath, JSON.stringify({ ...manifest, attribution: 'Second edition' }));
+  return sourceDirectory;
 }
 
 test('catalog', async ({ openPhone }) => {
@@ -81,10 +92,10 @@ test('map suggestion and chooser', async ({ addMember, openPhone, stack }) => {
   await captureScreen(phone, 'chooser-confirmation');
 });
 
-test('map update', async ({ addMember, openPhone, publishMap }) => {
+test('map update', async ({ addMember, openPhone, publishMap, temporaryDirectory }) => {
   const phone = await openPhone({ displayName: 'Alex Sample', network: 'cellular' });
   await phone.callService('maps.installMap', 'larkhorn');
-  await publishMap(path.join(DEV_DIRECTORY, 'maps', 'larkhorn'));
+  await publishMap(await createRevisedSource('larkhorn', temporaryDirectory));
   const friends = [await addMember('Maya Demo')];
   const group = await createGroup(phone, { name: 'Ski week', mapId: 'larkhorn', friends });
   await openGroup(phone.page, group);
