@@ -12,6 +12,7 @@ import { toScreenPoint } from './viewport.js';
  * @property {boolean} isOnMap False beyond the image and its margin.
  * @property {boolean} [isOwn] On the map the user is a dot, which joins no cluster.
  * @property {boolean} [isMeetingPoint]
+ * @property {boolean} [isSelected]
  * @property {number} labelWidth An estimate, in points.
  *
  * @typedef {'below' | 'above' | 'hidden'} LabelPlacement
@@ -38,8 +39,8 @@ function getLabelRect({ screenPoint, items }, placement) {
   return createCenteredRect({ x: screenPoint.x, y }, width, height);
 }
 
-/** An arrow goes without its label where that would cover a marker's disc. */
-function placeArrowParts({ rect, side }, discRects) {
+/** An arrow goes without its label where that would cover one of `protectedRects`. */
+function placeArrowParts({ rect, side }, protectedRects) {
   const { dialDiameter } = edgeArrowSizes;
   const dialCenter = getDialCenter(getRectCenter(rect), side);
   const dialRect = createCenteredRect(dialCenter, dialDiameter, dialDiameter);
@@ -47,7 +48,7 @@ function placeArrowParts({ rect, side }, discRects) {
     side === 'bottom' ? { ...rect, bottom: dialRect.top } : { ...rect, top: dialRect.bottom };
   const hasLabel = !isOverlappingAny(
     expandRect(labelRect, -OVERLAP_TOLERANCE, -OVERLAP_TOLERANCE),
-    discRects,
+    protectedRects,
   );
   return { hasLabel, rects: hasLabel ? [dialRect, labelRect] : [dialRect] };
 }
@@ -94,19 +95,24 @@ export function layOutMarkers(items, viewport, region) {
     ...listClusters((item) => !item.isOnMap),
   ];
   const discRects = visibleClusters.map(getDiscRowRect);
-  const arrows = clusterArrows(unseenClusters, region, discRects).map((arrow) => ({
+  const selectedLabelRects = visibleClusters
+    .filter(({ items: [leader] }) => leader.isSelected)
+    .map((cluster) => getLabelRect(cluster, 'below'));
+  const protectedRects = [...discRects, ...selectedLabelRects];
+  const arrows = clusterArrows(unseenClusters, region, protectedRects).map((arrow) => ({
     ...arrow,
-    ...placeArrowParts(arrow, discRects),
+    ...placeArrowParts(arrow, protectedRects),
   }));
 
   const { ownDotDiameter } = markerSizes;
   const ownDotRects = listClusters((item) => item.isOnMap && item.isOwn).map(({ screenPoint }) =>
     createCenteredRect(screenPoint, ownDotDiameter, ownDotDiameter),
   );
+  const topBarRect = { ...region.clearRect, top: -Infinity, bottom: region.clearRect.top };
   const placements = placeLabels(
     visibleClusters,
     [...discRects, ...arrows.flatMap((arrow) => arrow.rects)],
-    [...ownDotRects, ...region.controlRects],
+    [...ownDotRects, ...region.controlRects, topBarRect],
   );
 
   return {

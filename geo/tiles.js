@@ -4,8 +4,8 @@ import { getVisibleImageRect } from './viewport.js';
 
 /** @typedef {import('./tilePyramid.js').Tile} Tile */
 
-// With an overview of 2048 by 2048 pixels (17 MB), decoded images stay under 100 MB.
-const TILE_MEMORY_BUDGET_BYTES = 80_000_000;
+// With the overview (17 MB) and the bitmap of the area outlines, the total stays under 100 MB.
+const TILE_MEMORY_BUDGET_BYTES = 64_000_000;
 const BYTES_PER_PIXEL = 4;
 
 function getMaxTileCount(floor) {

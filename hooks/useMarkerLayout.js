@@ -32,8 +32,11 @@ function getTraitsByItemId({ group, ownUserId }, selectedItemId) {
     ...group.members.map((member) => [member.userId, getMemberTraits(member, ownUserId)]),
   ]);
   const selectedTraits = traitsByItemId.get(selectedItemId);
-  if (selectedTraits) selectedTraits.priority = PRIORITIES.selected;
-  return traitsByItemId;
+  return traitsByItemId.set(selectedItemId, {
+    ...selectedTraits,
+    isSelected: true,
+    priority: PRIORITIES.selected,
+  });
 }
 
 /**

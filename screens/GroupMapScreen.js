@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { MapUpdateBanner } from '../components/catalog/MapUpdateBanner.js';
 import { InvitePrompt } from '../components/groups/InvitePrompt.js';
+import { DamagedMapBanner } from '../components/map/DamagedMapBanner.js';
 import { GroupPanel } from '../components/map/GroupPanel.js';
 import { MapOverlays } from '../components/map/MapOverlays.js';
 import { MapPlaceholder } from '../components/map/MapPlaceholder.js';
@@ -27,12 +28,19 @@ function GroupMap({ group, navigation }) {
   const focus = useMapFocus();
   const meetingDraft = useMeetingDraft(scene);
   const [overlay, setOverlay] = useState(null);
+  const [damagedMap, setDamagedMap] = useState(null);
   const [clearRect, handleClearAreaLayout] = useLayoutRect();
   const mapViewRef = useRef(null);
+  const { isEditing } = meetingDraft;
   const hasMap = scene.venueMap !== null;
 
   const { location } = useServices();
   useFocusEffect(useCallback(() => location.watchOwnPosition(), [location]));
+
+  // Swiping back would discard the draft without a question.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !isEditing });
+  }, [navigation, isEditing]);
 
   const { selectItem, clearSelection, releaseCamera } = focus.actions;
   const handlePressItems = useCallback(
@@ -74,6 +82,7 @@ function GroupMap({ group, navigation }) {
             focus={focus}
             meetingDraft={meetingDraft}
             onChooseMap={() => setOverlay({ type: 'mapChooser' })}
+            onImageError={setDamagedMap}
             onPressItems={handlePressItems}
             scene={scene}
           />
@@ -83,15 +92,18 @@ function GroupMap({ group, navigation }) {
           <MapTopBar
             group={group}
             isOverMap={hasMap}
-            onBack={meetingDraft.isEditing ? cancelEditor : () => navigation.goBack()}
+            onBack={isEditing ? cancelEditor : () => navigation.goBack()}
             onOpenSettings={() => navigation.navigate('GroupSettings', { groupId })}
             onPressStatus={openShareSheet}
           />
           <View style={styles.banners}>
             <OfflineBanner />
-            {!meetingDraft.isEditing && (
+            {!isEditing && (
               <>
                 <LocationBanner />
+                {hasMap && damagedMap === scene.venueMap && (
+                  <DamagedMapBanner mapId={scene.mapId} />
+                )}
                 <MapUpdateBanner groupId={groupId} />
                 <InvitePrompt groupId={groupId} />
               </>
@@ -106,7 +118,7 @@ function GroupMap({ group, navigation }) {
               />
             )}
           </View>
-          {meetingDraft.isEditing ? (
+          {isEditing ? (
             <MeetingPointEditor
               draft={meetingDraft}
               onCancel={cancelEditor}

@@ -51,11 +51,17 @@ function Tiles({ venueMap, floor, snapshotStore }) {
 }
 
 /** A floor's image, or its overview and visible tiles, laid out at one point per image pixel. */
-export const FloorImage = memo(function FloorImage({ venueMap, floor, snapshotStore }) {
+export const FloorImage = memo(function FloorImage({ venueMap, floor, snapshotStore, onError }) {
   const rect = { left: 0, top: 0, right: floor.widthPx, bottom: floor.heightPx };
   return (
     <>
-      <MapImage rect={rect} testID="map-image" url={floor.imageUrl} venueMap={venueMap} />
+      <MapImage
+        onError={() => onError(venueMap)}
+        rect={rect}
+        testID="map-image"
+        url={floor.imageUrl}
+        venueMap={venueMap}
+      />
       {floor.tiles && <Tiles floor={floor} snapshotStore={snapshotStore} venueMap={venueMap} />}
     </>
   );

@@ -29,7 +29,7 @@ function FloorButton({ floor, memberCount, isSelected, isOwnFloor, onPress }) {
       accessibilityRole="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.button, isSelected && styles.selectedButton]}
+      style={[styles.button, isSelected && styles.selectedButton, isOwnFloor && styles.ownButton]}
     >
       <Text allowFontScaling={false} numberOfLines={1} style={typography.heading}>
         {abbreviateFloorLabel(floor)}
@@ -40,7 +40,6 @@ function FloorButton({ floor, memberCount, isSelected, isOwnFloor, onPress }) {
           {memberCount}
         </Text>
       </View>
-      {isOwnFloor && <View style={styles.ownDot} />}
     </PressableScale>
   );
 }
@@ -94,13 +93,5 @@ const styles = StyleSheet.create({
   },
   selectedButton: { backgroundColor: colors.primary },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  ownDot: {
-    position: 'absolute',
-    left: 5,
-    top: 17,
-    width: 6,
-    height: 6,
-    borderRadius: radii.pill,
-    backgroundColor: colors.text,
-  },
+  ownButton: { borderWidth: 1.5, borderColor: colors.text },
 });

@@ -46,9 +46,9 @@ export function MapControls({
             variant="dark"
           />
         )}
-        <ScaleBar floor={floor} snapshotStore={controller.snapshotStore} />
+        {!isEditing && <ScaleBar floor={floor} snapshotStore={controller.snapshotStore} />}
       </View>
-      {scene.venueMap.attribution && (
+      {!isEditing && scene.venueMap.attribution && (
         <View onLayout={(event) => onControlLayout('bottom', event)} style={styles.bottom}>
           <Attribution text={scene.venueMap.attribution} />
         </View>

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { colors, shadows } from '../../styles/colors.js';
 import { radii, spacing } from '../../styles/spacing.js';
 import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
@@ -12,6 +13,7 @@ import { ShareStatusLabel } from '../sharing/ShareStatusLabel.js';
 /** Back, the group's name with the user's sharing status and timer, and settings. */
 export function MapTopBar({ group, isOverMap, onBack, onPressStatus, onOpenSettings }) {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   const variant = isOverMap ? 'floating' : 'raised';
 
   return (
@@ -20,7 +22,7 @@ export function MapTopBar({ group, isOverMap, onBack, onPressStatus, onOpenSetti
       <PressableScale
         accessibilityHint="Opens the sharing options"
         onPress={onPressStatus}
-        style={[styles.title, isOverMap && styles.floatingTitle]}
+        style={[styles.title, isNarrow && styles.narrowTitle, isOverMap && styles.floatingTitle]}
         testID="map-title"
       >
         <Text maxFontSizeMultiplier={LIMITED_FONT_SCALE} numberOfLines={1} style={styles.name}>
@@ -43,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.mapMargin,
     pointerEvents: 'box-none',
   },
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },
+  narrowTitle: { minWidth: 160, paddingHorizontal: 10 },
   floatingTitle: { ...shadows.floating, backgroundColor: colors.background },
-  name: { ...typography.heading, maxWidth: '100%' },
+  name: { ...typography.heading, maxWidth: '100%', paddingHorizontal: spacing.xs },
 });

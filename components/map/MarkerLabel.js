@@ -52,17 +52,19 @@ export const MarkerLabel = memo(function MarkerLabel({
   isStacked = false,
 }) {
   const { surface, titleColor, mutedColor, ageColor } = TONES[tone];
+  const ageText = age && <LabelText color={ageColor}>{age}</LabelText>;
   return (
-    <View style={[styles.label, isStacked && styles.stackedLabel, surface]}>
+    <View style={[styles.label, surface]}>
       <View style={styles.titleRow}>
         <LabelText color={titleColor} style={tone === 'meeting' ? styles.place : styles.name}>
           {title}
         </LabelText>
         {otherCount > 0 && <LabelText color={titleColor}>+{otherCount}</LabelText>}
         {distance && <LabelText color={mutedColor}>{distance}</LabelText>}
+        {!isStacked && ageText}
       </View>
-      {age && <LabelText color={ageColor}>{age}</LabelText>}
-      {note && <LabelText color={mutedColor}>· {note}</LabelText>}
+      {isStacked && ageText}
+      {note && <LabelText color={mutedColor}>{note}</LabelText>}
     </View>
   );
 });
@@ -71,15 +73,13 @@ const styles = StyleSheet.create({
   label: {
     maxWidth: '100%',
     minHeight: markerSizes.labelHeight,
-    flexDirection: 'row',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     paddingVertical: 1,
     borderWidth: 1,
     borderRadius: markerSizes.labelHeight / 2,
   },
-  stackedLabel: { flexDirection: 'column', justifyContent: 'center' },
   titleRow: { maxWidth: '100%', flexDirection: 'row', gap: spacing.xs },
   text: { ...typography.caption, flexShrink: 0, lineHeight: 15 },
   name: { flexShrink: 1, maxWidth: markerSizes.labelNameMaxWidth },

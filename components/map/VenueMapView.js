@@ -35,6 +35,7 @@ export function VenueMapView({
   meetingDraft,
   onPressItems,
   onChooseMap,
+  onImageError,
 }) {
   const { venueMap } = scene;
   const { isEditing } = meetingDraft;
@@ -86,7 +87,12 @@ export function VenueMapView({
 
   const imageLayer = (
     <Fragment key={floor.id}>
-      <FloorImage floor={floor} snapshotStore={snapshotStore} venueMap={venueMap} />
+      <FloorImage
+        floor={floor}
+        onError={onImageError}
+        snapshotStore={snapshotStore}
+        venueMap={venueMap}
+      />
       <AreaOutlines
         floor={floor}
         isSelectable={isEditing}

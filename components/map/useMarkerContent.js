@@ -26,15 +26,15 @@ function getTone({ isLive, isStale }) {
 function getMembersContent(scene, statuses) {
   const [{ member, position }] = statuses;
   // The user's own position is always current, whether they share it or not.
-  const isOwn = member.userId === scene.ownUserId && statuses.length === 1;
-  const presence = combinePresences(statuses);
+  const friendStatuses = statuses.filter((status) => status.member.userId !== scene.ownUserId);
+  const presence = friendStatuses.length > 0 ? combinePresences(friendStatuses) : null;
   const place = describePlace(scene.venueMap, position);
   return {
-    tone: isOwn ? 'recent' : getTone(presence),
+    tone: presence ? getTone(presence) : 'recent',
     title: member.userId === scene.ownUserId ? 'You' : getFirstName(member.displayName),
     count: statuses.length,
-    age: isOwn ? null : formatMarkerAge(presence),
-    shortAge: isOwn ? null : formatShortAge(presence),
+    age: presence && formatMarkerAge(presence),
+    shortAge: presence && formatShortAge(presence),
     note: place.isFloorUnknown ? place.floorLabel : null,
     spokenNames: formatSpokenNames(statuses),
     areaLabel: place.areaLabel,

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, Text } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, StyleSheet, Text } from 'react-native';
 import { colors } from '../../styles/colors.js';
 import { radii, sizes, spacing } from '../../styles/spacing.js';
 import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
@@ -30,41 +30,51 @@ function getAreaLabel({ floors }, area) {
 
 /** A pin and the map's named areas, so that a place can also be chosen without touching the map. */
 export function PlaceChips({ venueMap, location, onDropPin, onSelectArea }) {
-  const scrollViewRef = useRef(null);
-  const offsetsByAreaIdRef = useRef(new Map());
-  const selectedAreaId = location?.area?.id;
-  const isPinSelected = location !== null && selectedAreaId === undefined;
+  const listRef = useRef(null);
+  const pressedAreaRef = useRef(null);
+  const selectedArea = location?.area ?? null;
+  const isPinSelected = location !== null && selectedArea === null;
 
+  // A place that was chosen on the map moves to the start of the list, where it can be seen.
+  const [firstArea, setFirstArea] = useState(selectedArea);
   useEffect(() => {
-    const offsetX = offsetsByAreaIdRef.current.get(selectedAreaId) ?? 0;
-    scrollViewRef.current.scrollTo({ x: Math.max(0, offsetX - sizes.button) });
-  }, [selectedAreaId]);
+    if (selectedArea && selectedArea === pressedAreaRef.current) return;
+    pressedAreaRef.current = null;
+    setFirstArea(selectedArea);
+    listRef.current.scrollToOffset({ offset: 0 });
+  }, [selectedArea]);
+  const otherAreas = venueMap.areas.filter((area) => area.id !== firstArea?.id);
+
+  function handlePressArea(area) {
+    pressedAreaRef.current = area;
+    onSelectArea(area);
+  }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
+    <FlatList
+      ref={listRef}
       horizontal
       accessibilityLabel="Place"
       accessibilityRole="radiogroup"
       contentContainerStyle={styles.chips}
+      data={firstArea ? [firstArea, ...otherAreas] : otherAreas}
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-    >
-      <Chip
-        isSelected={isPinSelected}
-        label={isPinSelected ? 'Dropped pin' : 'Drop a pin'}
-        onPress={isPinSelected ? undefined : onDropPin}
-      />
-      {venueMap.areas.map((area) => (
+      ListHeaderComponent={
         <Chip
-          key={area.id}
-          isSelected={area.id === selectedAreaId}
-          label={getAreaLabel(venueMap, area)}
-          onLayout={(event) => offsetsByAreaIdRef.current.set(area.id, event.nativeEvent.layout.x)}
-          onPress={() => onSelectArea(area)}
+          isSelected={isPinSelected}
+          label={isPinSelected ? 'Dropped pin' : 'Drop a pin'}
+          onPress={isPinSelected ? undefined : onDropPin}
         />
-      ))}
-    </ScrollView>
+      }
+      renderItem={({ item: area }) => (
+        <Chip
+          isSelected={area === selectedArea}
+          label={getAreaLabel(venueMap, area)}
+          onPress={() => handlePressArea(area)}
+        />
+      )}
+      showsHorizontalScrollIndicator={false}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { isPointInRect } from '../../geo/rects.js';
 import {
@@ -65,6 +65,17 @@ test('the floor image is decoded at its full size', async () => {
   await openGroupMap();
 
   expect(screen.getByTestId('map-image')).toHaveProp('allowDownscaling', false);
+});
+
+test('a map whose image cannot be decoded can be reinstalled', async () => {
+  const { server } = await openGroupMap();
+  const downloadCount = server.listRequests('GET /img').length;
+  fireEvent(screen.getByTestId('map-image'), 'error', { nativeEvent: { error: 'Invalid WebP' } });
+
+  await pressButton('Reinstall');
+
+  expect(server.listRequests('GET /img')).toHaveLength(2 * downloadCount);
+  expect(queryButton('Reinstall')).toBeNull();
 });
 
 test('without a map, the catalog is offered and no meeting point can be set', async () => {
