@@ -13,6 +13,7 @@ import { VenueMapView } from '../components/map/VenueMapView.js';
 import { MeetingPointEditor } from '../components/meeting/MeetingPointEditor.js';
 import { OfflineBanner } from '../components/OfflineBanner.js';
 import { LocationBanner } from '../components/sharing/LocationBanner.js';
+import { useBackButton } from '../hooks/useBackButton.js';
 import { useGroup } from '../hooks/useGroup.js';
 import { useLayoutRect } from '../hooks/useLayoutRect.js';
 import { useMapFocus } from '../hooks/useMapFocus.js';
@@ -37,10 +38,11 @@ function GroupMap({ group, navigation }) {
   const { location } = useServices();
   useFocusEffect(useCallback(() => location.watchOwnPosition(), [location]));
 
-  // Swiping back would discard the draft without a question.
+  // Going back closes a sheet first, then the editor, and only then the screen.
+  useBackButton(cancelEditor, isEditing && overlay === null);
   useEffect(() => {
-    navigation.setOptions({ gestureEnabled: !isEditing });
-  }, [navigation, isEditing]);
+    navigation.setOptions({ gestureEnabled: !isEditing && overlay === null });
+  }, [navigation, isEditing, overlay]);
 
   const { selectItem, clearSelection, releaseCamera } = focus.actions;
   const handlePressItems = useCallback(
@@ -51,8 +53,12 @@ function GroupMap({ group, navigation }) {
     [selectItem],
   );
 
-  const openShareSheet = () => setOverlay({ type: 'share' });
   const browseCatalog = () => navigation.navigate('Catalog', { groupId });
+
+  function openShareSheet() {
+    Keyboard.dismiss();
+    setOverlay({ type: 'share' });
+  }
 
   function openEditor() {
     // An existing meeting point brings itself into view.

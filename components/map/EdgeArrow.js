@@ -122,13 +122,15 @@ function ArrowView({ floorView, content, side, hasLabel, ...pressableProps }) {
 /** Points from the edge of the view toward items that are outside it, or beyond the map. */
 export const EdgeArrow = memo(function EdgeArrow({ floorView, itemIds, side, hasLabel, onPress }) {
   const content = useMarkerContent(floorView, itemIds);
+  const handlePress = () => onPress(itemIds);
   return (
     content && (
       <ArrowView
         content={content}
         floorView={floorView}
         hasLabel={hasLabel}
-        onPress={() => onPress(itemIds)}
+        onAccessibilityTap={handlePress}
+        onPress={handlePress}
         side={side}
         testID={`edge-arrow-${itemIds[0]}`}
       />

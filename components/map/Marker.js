@@ -26,6 +26,7 @@ export const Marker = memo(function Marker({
   onPress,
 }) {
   const content = useMarkerContent(floorView, itemIds);
+  const handlePress = () => onPress(itemIds);
   if (!content) return null;
 
   return (
@@ -42,7 +43,8 @@ export const Marker = memo(function Marker({
         labelPlacement={labelPlacement}
         meetingTitle={content.meetingTitle}
         members={content.members}
-        onPress={() => onPress(itemIds)}
+        onAccessibilityTap={handlePress}
+        onPress={handlePress}
         testID={`marker-${itemIds[0]}`}
       />
     </MapPin>

@@ -17,9 +17,7 @@ const SENDING_STATUSES = ['active', 'foregroundOnly'];
 function useHaloProps({ scene, floor, controller }, userId) {
   const position = useMemberPositions(scene, (getPosition) => getPosition(userId));
   const placement = position && placeOnFloor(scene.venueMap, floor, position);
-  return placement?.isOnMap
-    ? { floor, position, point: placement.point, liveViewport: controller.liveViewport }
-    : null;
+  return placement?.isOnMap ? { floor, position, point: placement.point, controller } : null;
 }
 
 function FriendHalo({ floorView, member }) {
@@ -39,7 +37,7 @@ function OwnPosition({ floorView }) {
   return (
     <>
       <AccuracyHalo color={isSending ? colors.sharingActive : colors.staleBorder} {...haloProps} />
-      <MapPin liveViewport={haloProps.liveViewport} point={haloProps.point}>
+      <MapPin liveViewport={floorView.controller.liveViewport} point={haloProps.point}>
         <View
           accessible
           accessibilityLabel={['Your position', areaLabel].filter(Boolean).join(', ')}

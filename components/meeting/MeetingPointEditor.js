@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useBackButton } from '../../hooks/useBackButton.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useServices } from '../../hooks/useServices.js';
 import { spacing } from '../../styles/spacing.js';
@@ -32,7 +31,6 @@ export function MeetingPointEditor({ scene, draft, onDropPinAtCenter, onCancel }
   const scrollViewRef = useRef(null);
   const isKeyboardVisible = useIsKeyboardVisible();
   const isCompact = useSafeAreaFrame().height < MIN_REGULAR_SCREEN_HEIGHT;
-  useBackButton(onCancel);
 
   const save = useAsyncAction(async () => {
     clear.clearError();
