@@ -1,30 +1,41 @@
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomPadding } from '../hooks/useBottomPadding.js';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight.js';
 import { colors } from '../styles/colors.js';
 import { spacing } from '../styles/spacing.js';
 import { Footer } from './Footer.js';
 
 /**
  * The frame of a screen, inside the safe area. `footer` stays visible above the keyboard.
- * `isCovered` hides the screen from screen readers while a sheet or dialog is open above it.
+ * `isCovered`, for a sheet or dialog that is open above the screen, hides the screen from screen
+ * readers and disables the iOS back swipe.
  */
 export function Screen({ footer, isCovered = false, children }) {
   const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding();
+  const footerPadding = useBottomPadding();
+
+  // `KeyboardAvoidingView` ignores a keyboard that stays open from the previous screen.
+  const keyboardHeight = useKeyboardHeight();
+  // The keyboard covers the bottom inset, so only the regular padding remains above it.
+  const paddingBottom = isCovered ? 0 : Math.max(0, keyboardHeight - footerPadding + spacing.lg);
+
+  // Undefined for the crash screen, which is outside the navigator.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    navigation?.setOptions({ gestureEnabled: !isCovered });
+  }, [navigation, isCovered]);
 
   return (
-    <KeyboardAvoidingView
+    <View
       aria-hidden={isCovered}
-      behavior="padding"
-      enabled={!isCovered}
-      // The keyboard covers the bottom inset, so only the regular padding remains above it.
-      keyboardVerticalOffset={spacing.lg - paddingBottom}
-      style={[styles.screen, { paddingTop: insets.top }]}
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}
     >
       {children}
-      {footer && <Footer style={{ paddingBottom }}>{footer}</Footer>}
-    </KeyboardAvoidingView>
+      {footer && <Footer style={{ paddingBottom: footerPadding }}>{footer}</Footer>}
+    </View>
   );
 }
 
