@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -43,17 +43,26 @@ export function ModalOverlay({ variant, isVisible, onClose, children }) {
         animationInTiming={transition.durationMs}
         animationOut={transition.exit}
         animationOutTiming={transition.durationMs}
-        backdropColor={variant === 'sheet' ? colors.sheetScrim : colors.dialogScrim}
         backdropOpacity={1}
         backdropTransitionInTiming={transition.durationMs}
         backdropTransitionOutTiming={transition.durationMs}
         coverScreen={false}
+        // Screen readers stop at the default backdrop, which has no label.
+        customBackdrop={
+          <Pressable
+            accessible={false}
+            aria-hidden
+            focusable={false}
+            onPress={onClose}
+            style={variant === 'sheet' ? styles.sheetScrim : styles.dialogScrim}
+            testID="scrim"
+          />
+        }
         deviceHeight={frame.height}
         deviceWidth={frame.width}
         easing="ease-out"
         isVisible={isVisible}
         onBackButtonPress={onClose}
-        onBackdropPress={onClose}
         style={styles.modal}
         useNativeDriver
       >
@@ -68,6 +77,8 @@ export function ModalOverlay({ variant, isVisible, onClose, children }) {
 const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   inactiveHost: { pointerEvents: 'none' },
+  sheetScrim: { flex: 1, backgroundColor: colors.sheetScrim },
+  dialogScrim: { flex: 1, backgroundColor: colors.dialogScrim },
   modal: { margin: 0 },
   content: { flex: 1, pointerEvents: 'box-none' },
 });

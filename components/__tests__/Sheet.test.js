@@ -1,4 +1,9 @@
-import { render } from '@testing-library/react-native';
+import {
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -39,6 +44,18 @@ test('stays open after a short, slow swipe', async () => {
   render(<Sheet isVisible onClose={onClose} />);
   await swipeDown({ translationY: 20, velocityY: 0 });
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('closes on a tap on the scrim', () => {
+  render(<Sheet isVisible onClose={onClose} />);
+  fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('hides the scrim from screen readers', () => {
+  render(<Sheet isVisible onClose={onClose} />);
+  const scrim = screen.getByTestId('scrim', { includeHiddenElements: true });
+  expect(isHiddenFromAccessibility(scrim)).toBe(true);
 });
 
 test('consumes the back button to close', () => {

@@ -31,6 +31,7 @@ export function CodeField({ inputRef, isInvalid, isLocked, onChangeCode }) {
         keyboardAppearance: 'dark',
         maxLength: undefined,
         onChangeText: handleChangeText,
+        style: styles.input,
       }}
       textProps={{ maxFontSizeMultiplier: LIMITED_FONT_SCALE }}
       theme={{
@@ -46,6 +47,8 @@ export function CodeField({ inputRef, isInvalid, isLocked, onChangeCode }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, marginTop: spacing.md, marginBottom: spacing.xs },
+  // `OtpInput` gives its input an opacity of 0 on Android, and TalkBack skips such a view.
+  input: { opacity: 0.02, color: colors.transparent },
   cell: {
     flex: 1,
     height: 64,
