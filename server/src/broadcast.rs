@@ -49,7 +49,7 @@ pub fn emit_to_sockets<'a, E: ServerEvent>(
         Ok(payload) => {
             for entry in entries {
                 let result = entry.socket.emit(E::NAME, &payload);
-                // A client that stopped reading has now missed an event. It reloads on reconnecting.
+                // The client stopped reading and has missed this event. It reloads on reconnecting.
                 if let Err(SendError::Socket(SocketError::InternalChannelFull)) = result {
                     entry.socket.close_connection();
                 }

@@ -62,8 +62,8 @@ impl Database {
 
     /// Runs `transaction` and commits it, or rolls it back if it returns an error.
     ///
-    /// It is immediate, because a deferred one fails at once if another process is writing. A change
-    /// to a group or a share session uses `groups::changes::commit_changes` instead.
+    /// It is immediate, because a deferred one fails at once if another process is writing.
+    /// A change to a group or a share session uses `groups::changes::commit_changes` instead.
     pub async fn write<T: Send + 'static>(
         &self,
         transaction: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,

@@ -18,8 +18,8 @@ use super::queries;
 use crate::db::Database;
 use crate::error::ApiResult;
 
-/// With one iteration and one lane, this is one of OWASP's settings. It also exceeds glibc's largest
-/// mmap threshold (32 MiB), so the memory returns to the operating system after each hash.
+/// With one iteration and one lane, this is one of OWASP's settings. It also exceeds glibc's
+/// largest mmap threshold (32 MiB), so the memory returns to the operating system after each hash.
 const MEMORY_COST_KIB: u32 = 47_104;
 const ITERATION_COUNT: u32 = 1;
 const LANE_COUNT: u32 = 1;
@@ -58,7 +58,7 @@ impl CredentialHasher {
             .await?;
         ensure!(
             is_same_secret,
-            "HEREABOUTS_PHONE_HASH_SECRET differs from the secret that this database was created with"
+            "HEREABOUTS_PHONE_HASH_SECRET differs from the one this database was created with"
         );
         Ok(())
     }
@@ -125,7 +125,7 @@ fn run_argon2(secret: &[u8], input: &str, salt: &str) -> argon2::Result<String> 
 mod tests {
     use super::{CredentialHasher, PhoneNumber};
 
-    /// The expected value is from OpenSSL's Argon2id. If this test fails, accounts become unreachable.
+    /// The expected value is from OpenSSL's Argon2id. Another value orphans every account.
     #[tokio::test]
     async fn phone_hash_never_changes() {
         let phone_number = PhoneNumber::try_from("+12025550100".to_owned()).unwrap();

@@ -39,7 +39,7 @@ pub fn replace_code(
     Ok(())
 }
 
-/// Counts one attempt and returns the code's hash, unless the code is expired or has no attempt left.
+/// Counts one attempt and returns the code's hash, unless it is expired or has no attempt left.
 pub fn record_code_attempt(
     connection: &mut SqliteConnection,
     phone_key: &str,

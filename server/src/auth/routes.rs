@@ -18,7 +18,11 @@ pub fn register_routes(config: &mut ServiceConfig) {
 }
 
 /// Send a sign-in code by SMS
-#[utoipa::path(tag = "auth", security(()), responses((status = NO_CONTENT, description = "The code was sent")))]
+#[utoipa::path(
+    tag = "auth",
+    security(()),
+    responses((status = NO_CONTENT, description = "The code was sent"))
+)]
 #[post("/auth/request-code")]
 async fn request_code(
     state: Data<AppState>,

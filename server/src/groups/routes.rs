@@ -58,6 +58,7 @@ async fn create_group(
 ) -> ApiResult<Json<Group>> {
     let now = state.clock.now();
     commit_changes(&state, move |connection, changes| {
+        // A concurrent account deletion must be reported as such, not as a foreign key error.
         users::queries::require_user(connection, caller.user_id)?;
         let group_id = queries::insert_group(connection, &body.name, caller.user_id, now)?;
         membership::add_member(connection, group_id, caller.user_id, now)?;
@@ -177,7 +178,11 @@ async fn update_membership(
 /// Leave a group, or remove another member (creator only)
 ///
 /// Removing another member also replaces the invite code, so that they cannot rejoin.
-#[utoipa::path(tag = "groups", params(MemberPath), responses((status = NO_CONTENT, description = "Removed")))]
+#[utoipa::path(
+    tag = "groups",
+    params(MemberPath),
+    responses((status = NO_CONTENT, description = "Removed"))
+)]
 #[delete("/groups/{id}/members/{userId}")]
 async fn remove_member(
     state: Data<AppState>,

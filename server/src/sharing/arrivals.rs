@@ -1,4 +1,4 @@
-//! Arrival notifications. The phone detects an arrival; the server supplies the text and recipients.
+//! Arrival notifications. The phone detects an arrival; the server adds the text and recipients.
 
 use super::models::Arrival;
 use crate::catalog;

@@ -79,7 +79,7 @@ impl FromSql<Text, Sqlite> for ShareState {
 #[serde(rename_all = "camelCase")]
 pub struct ShareRequest {
     /// A future time, or null to share until stopped.
-    // `deserialize_with` makes the field mandatory: a misspelled name must not start an endless share.
+    // `deserialize_with` makes the field mandatory: a typo must not start an endless share.
     #[serde(deserialize_with = "Option::deserialize")]
     #[schema(required)]
     pub ends_at: Option<Timestamp>,

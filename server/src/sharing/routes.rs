@@ -32,7 +32,11 @@ async fn start_sharing(
 }
 
 /// Stop sharing with a group
-#[utoipa::path(tag = "sharing", params(GroupPath, StopShareQuery), responses((status = NO_CONTENT, description = "Stopped, or already ended")))]
+#[utoipa::path(
+    tag = "sharing",
+    params(GroupPath, StopShareQuery),
+    responses((status = NO_CONTENT, description = "Stopped, or already ended"))
+)]
 #[delete("/groups/{id}/share")]
 async fn stop_sharing(
     state: Data<AppState>,
@@ -45,7 +49,11 @@ async fn stop_sharing(
 }
 
 /// Publish a position without a socket
-#[utoipa::path(tag = "sharing", params(GroupPath), responses((status = NO_CONTENT, description = "Relayed")))]
+#[utoipa::path(
+    tag = "sharing",
+    params(GroupPath),
+    responses((status = NO_CONTENT, description = "Relayed"))
+)]
 #[post("/groups/{id}/positions")]
 async fn publish_position(
     state: Data<AppState>,
@@ -66,7 +74,11 @@ async fn publish_position(
 }
 
 /// Notify the group that the caller arrived at an area
-#[utoipa::path(tag = "sharing", params(GroupPath), responses((status = NO_CONTENT, description = "Sent, or suppressed as a repeat")))]
+#[utoipa::path(
+    tag = "sharing",
+    params(GroupPath),
+    responses((status = NO_CONTENT, description = "Sent, or suppressed as a repeat"))
+)]
 #[post("/groups/{id}/arrivals")]
 async fn announce_arrival(
     state: Data<AppState>,

@@ -224,8 +224,7 @@ async fn write_succeeds_after_a_commit_that_failed_for_lack_of_space() {
 #[tokio::test]
 async fn relay_accepts_again_after_running_out_of_file_descriptors() {
     let data_directory = tempdir().unwrap();
-    // Each Actix worker needs a few descriptors of its own.
-    let descriptor_limit = 48 + 6 * std::thread::available_parallelism().unwrap().get();
+    let descriptor_limit = 72;
     let options = ProcessOptions {
         shell_setup: &format!("ulimit -n {descriptor_limit}"),
         ..ProcessOptions::default()

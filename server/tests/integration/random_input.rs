@@ -21,7 +21,8 @@ const MUTATION_PROBABILITY: f64 = 0.25;
 
 #[rustfmt::skip]
 const TEXT_FRAGMENTS: [&str; 20] = [
-    "", " ", "\0", "\r\n", "%", "'; DROP TABLE users; --", "../", "\"", "\\", "👩‍👩‍👧", "\u{202e}", "é", "٤٩",
+    "", " ", "\0", "\r\n", "%", "'; DROP TABLE users; --", "../", "\"", "\\",
+    "👩‍👩‍👧", "\u{202e}", "é", "\u{664}\u{669}",
     "+", "+49", "tel:", ";phone-context=", "-1", "9999999999", "9999-12-31T23:59:60Z",
 ];
 
@@ -48,9 +49,10 @@ fn generate_value(rng: &mut StdRng) -> Value {
 fn build_valid_fields(group: &TestGroup, user: &TestUser) -> Value {
     let fields = json!({
         "id": group.id, "userId": user.id, "inviteCode": group.invite_code, "name": "Ski",
-        "phoneNumber": "+12025550100", "code": "123456", "displayName": "Ana", "pushToken": "token",
-        "arrivalsOn": true, "endsAt": null, "sessionId": null, "isForeground": true, "areaId": "stage",
+        "phoneNumber": "+12025550100", "code": "123456", "displayName": "Ana", "pushToken": "a",
+        "arrivalsOn": true, "endsAt": null, "sessionId": null, "isForeground": true,
         "query": "fest", "limit": 10, "offset": 0, "version": 1, "path": "thumbnail.webp",
+        "areaId": "stage",
     });
     merge_fields(
         merge_fields(group.build_position(), group.build_meeting_point()),
