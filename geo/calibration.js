@@ -70,6 +70,9 @@ export function loadCalibration(solution) {
   function projectPosition(position) {
     assertFinite('lat', position.lat);
     assertFinite('lon', position.lon);
+    if (Math.abs(position.lat) > 90) {
+      throw new CalibrationError('value_out_of_range', `lat ${position.lat} is out of range`);
+    }
     return projectOffset(plane.getOffset(position));
   }
 

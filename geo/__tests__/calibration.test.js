@@ -155,6 +155,7 @@ describe('fitCalibration errors', () => {
     ['NaN', withFourth({ x: NaN }), 'non_finite_value', 'Control point 4: x NaN'],
     ['infinity', withFourth({ lon: Infinity }), 'non_finite_value', 'lon Infinity'],
     ['a missing field', withFourth({ lat: undefined }), 'non_finite_value', 'lat undefined'],
+    ['a string', withFourth({ lat: '47.1' }), 'non_finite_value', 'lat "47.1"'],
     ['a null point', [first, second, null], 'non_finite_value', 'Control point 3'],
     ['latitude 91', withFourth({ lat: 91 }), 'value_out_of_range', 'lat 91 is out of range'],
     ['longitude -181', withFourth({ lon: -181 }), 'value_out_of_range', 'lon -181'],
@@ -202,6 +203,10 @@ describe('projectPosition', () => {
 
   test('throws instead of returning NaN', () => {
     expect(() => calibration.projectPosition({ lat: NaN, lon: 8 })).toThrow('lat NaN');
+  });
+
+  test('refuses a latitude beyond the pole', () => {
+    expect(() => calibration.projectPosition({ lat: 133, lon: 8 })).toThrow('out of range');
   });
 });
 

@@ -22,7 +22,8 @@ const MIN_SPREAD_RATIO = 0.002;
 function validateValues(controlPoint, index) {
   for (const [field, maxValue] of Object.entries(MAX_ABSOLUTE_VALUES)) {
     const value = controlPoint?.[field];
-    const subject = `Control point ${index + 1}: ${field} ${value}`;
+    const valueText = typeof value === 'string' ? `"${value}"` : value;
+    const subject = `Control point ${index + 1}: ${field} ${valueText}`;
     if (!Number.isFinite(value)) {
       throw new CalibrationError('non_finite_value', `${subject} is not a finite number`, [index]);
     }
