@@ -5,10 +5,11 @@ import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useServices } from '../hooks/useServices.js';
 import { radii, spacing } from '../styles/spacing.js';
-import { LIMITED_FONT_SCALE, typography } from '../styles/typography.js';
+import { typography } from '../styles/typography.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { ErrorMessage } from './ErrorMessage.js';
+import { Heading } from './Heading.js';
 import { IconBadge } from './IconBadge.js';
 import { ModalOverlay } from './ModalOverlay.js';
 
@@ -60,13 +61,7 @@ export function ConfirmDialog({
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <IconBadge icon={icon} isDestructive={isDestructive} />
             <View style={styles.section}>
-              <Text
-                accessibilityRole="header"
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                style={styles.title}
-              >
-                {title}
-              </Text>
+              <Heading style={styles.title}>{title}</Heading>
               <Text style={styles.message}>{message}</Text>
               {warning && <Text style={styles.warning}>{warning}</Text>}
             </View>

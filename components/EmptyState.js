@@ -1,6 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { spacing } from '../styles/spacing.js';
-import { LIMITED_FONT_SCALE, typography } from '../styles/typography.js';
+import { typography } from '../styles/typography.js';
+import { Heading } from './Heading.js';
 import { IconBadge } from './IconBadge.js';
 
 /**
@@ -12,13 +13,7 @@ export function EmptyState({ icon, illustration, title, message, style, children
     <View style={[styles.container, style]}>
       {icon ? <IconBadge icon={icon} /> : illustration}
       <View style={styles.textColumn}>
-        <Text
-          accessibilityRole="header"
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <Heading style={styles.title}>{title}</Heading>
         <Text style={styles.message}>{message}</Text>
       </View>
       {children && <View style={styles.actions}>{children}</View>}

@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../styles/spacing.js';
-import { LIMITED_FONT_SCALE, typography } from '../styles/typography.js';
+import { typography } from '../styles/typography.js';
+import { Heading } from './Heading.js';
 import { IconButton } from './IconButton.js';
 
 /** The top bar. Without `onBack` it has the large title of a root screen. */
@@ -9,15 +10,7 @@ export function ScreenHeader({ title, onBack, children }) {
   return (
     <View style={styles.header}>
       {onBack && <IconButton accessibilityLabel="Back" icon={ChevronLeft} onPress={onBack} />}
-      {title && (
-        <Text
-          accessibilityRole="header"
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          style={onBack ? styles.title : styles.rootTitle}
-        >
-          {title}
-        </Text>
-      )}
+      {title && <Heading style={onBack ? styles.title : styles.rootTitle}>{title}</Heading>}
       {children}
     </View>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { spacing } from '../styles/spacing.js';
 import { LIMITED_FONT_SCALE, typography } from '../styles/typography.js';
+import { Heading } from './Heading.js';
 import { IconButton } from './IconButton.js';
 
 /** `subtitle` is a string or nested `Text` elements. */
@@ -11,13 +12,7 @@ export function SheetHeader({ title, subtitle, onClose }) {
   return (
     <View style={styles.header}>
       <View style={styles.textColumn}>
-        <Text
-          accessibilityRole="header"
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          style={typography.title}
-        >
-          {title}
-        </Text>
+        <Heading style={typography.title}>{title}</Heading>
         {subtitle && (
           <Text
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}

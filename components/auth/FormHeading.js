@@ -1,18 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { spacing } from '../../styles/spacing.js';
-import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
+import { typography } from '../../styles/typography.js';
+import { Heading } from '../Heading.js';
 
 /** The question of a sign-in step. `children` is the explanation below it. */
 export function FormHeading({ title, children }) {
   return (
     <View style={styles.heading}>
-      <Text
-        accessibilityRole="header"
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={typography.display}
-      >
-        {title}
-      </Text>
+      <Heading style={typography.display}>{title}</Heading>
       <Text style={typography.bodyMuted}>{children}</Text>
     </View>
   );

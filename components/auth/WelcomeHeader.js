@@ -3,7 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import logoImage from '../../assets/logo.webp';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { spacing } from '../../styles/spacing.js';
-import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
+import { typography } from '../../styles/typography.js';
+import { Heading } from '../Heading.js';
 import { Illustration } from '../Illustration.js';
 
 export function WelcomeHeader() {
@@ -18,13 +19,9 @@ export function WelcomeHeader() {
         </Text>
       </View>
       <Illustration name="signIn" style={styles.illustration} />
-      <Text
-        accessibilityRole="header"
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={[isNarrow ? typography.title : styles.largeTagline, styles.tagline]}
-      >
+      <Heading style={[isNarrow ? typography.title : styles.largeTagline, styles.tagline]}>
         Find your friends{'\n'}on the venue’s map
-      </Text>
+      </Heading>
     </View>
   );
 }

@@ -6,13 +6,14 @@ import { useMapUsers } from '../../hooks/useMapUsers.js';
 import { useServices } from '../../hooks/useServices.js';
 import { colors } from '../../styles/colors.js';
 import { radii, sizes, spacing } from '../../styles/spacing.js';
-import { LIMITED_FONT_SCALE, typography } from '../../styles/typography.js';
+import { typography } from '../../styles/typography.js';
 import { formatMapPlace, formatMapUsers } from '../../utils/mapFormat.js';
 import { formatFileSize } from '../../utils/unitFormat.js';
 import { AvatarStack } from '../AvatarStack.js';
 import { Button } from '../Button.js';
 import { Card } from '../Card.js';
 import { ErrorMessage } from '../ErrorMessage.js';
+import { Heading } from '../Heading.js';
 import { DownloadProgress } from './DownloadProgress.js';
 import { MapThumbnail } from './MapThumbnail.js';
 import { NoMapPrompt } from './NoMapPrompt.js';
@@ -41,13 +42,7 @@ export function MapSuggestionCard({ groupId, mapId, onBrowseCatalog }) {
           <Text style={styles.usersText}>{formatMapUsers(users)}</Text>
         </View>
         <View style={styles.names}>
-          <Text
-            accessibilityRole="header"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            style={typography.title}
-          >
-            {map.name}
-          </Text>
+          <Heading style={typography.title}>{map.name}</Heading>
           <Text style={typography.secondary}>
             {formatMapPlace(map)} · {formatFileSize(map.fileBytes)}
           </Text>
