@@ -31,10 +31,11 @@ export function BackgroundPermissionPrompt() {
           </Text>
         </View>
         <Button
-          accessibilityHint={needsSettings ? 'Opens Settings' : undefined}
-          accessibilityLabel="Allow background location"
+          accessibilityLabel={
+            needsSettings ? 'Settings for background location' : 'Allow background location'
+          }
           isLoading={request.isPending}
-          label="Allow"
+          label={needsSettings ? 'Settings' : 'Allow'}
           onPress={request.run}
           size="compact"
           variant="secondary"

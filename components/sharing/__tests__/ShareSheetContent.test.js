@@ -49,10 +49,21 @@ test('starts a share for the selected duration', async () => {
   expect(new Date(getSession().endsAt).getHours()).toBe(19);
 });
 
-test('plays haptics for the selection and the start', async () => {
+test('plays the selection haptic for a duration', async () => {
   await pressControl('radio', /^3 h/);
-  await pressButton('Share until 19:00');
-  expect(device.haptics.getPlayedFeedback()).toEqual(['selection', 'success']);
+  expect(device.haptics.getPlayedFeedback()).toEqual(['selection']);
+});
+
+test('plays the success haptic when a share starts', async () => {
+  await pressButton('Share until 17:00');
+  expect(device.haptics.getPlayedFeedback()).toEqual(['success']);
+});
+
+test('offers Settings once the system no longer asks for the background permission', async () => {
+  device.location.setPermissionResponse({ background: 'denied' });
+  await pressButton('Allow background location');
+  await pressButton('Settings for background location');
+  expect(device.system.getSettingsOpenCount()).toBe(1);
 });
 
 test('changes the end of a running share', async () => {
