@@ -16,11 +16,11 @@ export const HIDDEN_STYLE = { transform: [{ translateX: -10_000 }, { translateY:
  * A box of constant size whose centre stays on the image point `point`, on the UI thread.
  *
  * @param {object} props
- * @param {import('../../geo/edgeArrows.js').ClearRegion | null} [props.visibleRegion] If given, the
- *   pin is hidden whenever it is outside that region.
+ * @param {import('../../geo/edgeArrows.js').ClearRegion | null} [props.visibleRegion] Given for a
+ *   pin that is out of view: it stays hidden until it is inside that region, and does not glide.
  */
 export function MapPin({ point, liveViewport, visibleRegion = null, children }) {
-  const animatedPoint = useAnimatedPoint(point);
+  const animatedPoint = useAnimatedPoint(point, visibleRegion === null);
   const positionStyle = useAnimatedStyle(() => {
     const screenPoint = toScreenPoint(animatedPoint.get(), liveViewport.get());
     if (visibleRegion && !isMarkerInView(screenPoint, visibleRegion)) return HIDDEN_STYLE;
