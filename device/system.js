@@ -2,7 +2,7 @@ import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
-import { Share } from 'react-native';
+import { Linking as NativeLinking, Platform, Share } from 'react-native';
 
 /** Holds the splash screen from now until `hideSplashScreen` is called. */
 export function createSystemAdapter() {
@@ -10,6 +10,11 @@ export function createSystemAdapter() {
 
   return {
     openSettings: () => Linking.openSettings(),
+    /** Opens the switch for location services. iOS has no public link to it. */
+    openLocationSettings: () =>
+      Platform.OS === 'android'
+        ? NativeLinking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
     async shareText({ message }) {
       await Share.share({ message });
     },

@@ -7,11 +7,15 @@ export function createFakeSystemAdapter() {
   let initialUrl = null;
   let clipboardText = null;
   let settingsOpenCount = 0;
+  let locationSettingsOpenCount = 0;
   let isSplashScreenVisible = true;
 
   return {
     async openSettings() {
       settingsOpenCount += 1;
+    },
+    async openLocationSettings() {
+      locationSettingsOpenCount += 1;
     },
     async shareText({ message }) {
       sharedMessages.push(message);
@@ -37,6 +41,7 @@ export function createFakeSystemAdapter() {
       urlEmitter.emit(url);
     },
     getSettingsOpenCount: () => settingsOpenCount,
+    getLocationSettingsOpenCount: () => locationSettingsOpenCount,
     getSharedMessages: () => [...sharedMessages],
     getClipboardText: () => clipboardText,
     isSplashScreenVisible: () => isSplashScreenVisible,
