@@ -10,7 +10,7 @@ const BUILDER_PATH = path.join(ROOT_DIRECTORY, 'scripts', 'buildMap.js');
 const BUILD_INPUT_DIRECTORIES = [
   SAMPLE_MAPS_DIRECTORY,
   path.join(ROOT_DIRECTORY, 'scripts'),
-  path.join(ROOT_DIRECTORY, 'geo', 'fitting'),
+  path.join(ROOT_DIRECTORY, 'geo'),
 ];
 
 function isBuildInput(entry) {
