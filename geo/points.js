@@ -29,3 +29,21 @@ export function getExtentPx(points) {
   const getRange = (values) => Math.max(...values) - Math.min(...values);
   return Math.hypot(getRange(points.map(({ x }) => x)), getRange(points.map(({ y }) => y)));
 }
+
+/**
+ * @param {Point} pointA
+ * @param {Point} pointB
+ * @returns {Point}
+ */
+export function addPoints(pointA, pointB) {
+  return { x: pointA.x + pointB.x, y: pointA.y + pointB.y };
+}
+
+/**
+ * @param {Point} pointA
+ * @param {Point} pointB
+ * @returns {Point}
+ */
+export function subtractPoints(pointA, pointB) {
+  return { x: pointA.x - pointB.x, y: pointA.y - pointB.y };
+}

@@ -19,6 +19,9 @@ import { getMean } from '../statistics.js';
 const PLAN_POINTS = createControlPoints(drawToScale, listSiteOffsets(20));
 const PERSPECTIVE_POINTS = createControlPoints(drawInPerspective, listSiteOffsets(20));
 const CHECK_OFFSETS = listSiteOffsets(100, 1000);
+const CORNER_OFFSETS = [-100, 100].flatMap((northM) =>
+  [-100, 100].map((eastM) => ({ eastM, northM })),
+);
 
 function getMaxErrorPx(calibration, controlPoints) {
   return Math.max(...listErrorsPx(calibration, controlPoints));
@@ -70,6 +73,24 @@ describe('fitCalibration', () => {
 
     const affineErrorPx = getMeanCheckErrorPx(getAffineCalibration(calibration), drawToScale);
     expect(getMeanCheckErrorPx(calibration, drawToScale)).toBeLessThan(affineErrorPx);
+  });
+
+  test('removes part of the shear that one noisy corner gives a plan', () => {
+    const corners = createControlPoints(drawToScale, CORNER_OFFSETS);
+
+    const calibration = fitCalibration(displacePixel(corners, 0, { x: 30, y: 0 }));
+
+    const affineErrorPx = getMeanCheckErrorPx(getAffineCalibration(calibration), drawToScale);
+    expect(getMeanCheckErrorPx(calibration, drawToScale)).toBeLessThan(affineErrorPx);
+  });
+
+  test('keeps the foreshortening of a view whose points are noisy', () => {
+    const drawForeshortened = ({ eastM, northM }) => drawToScale({ eastM, northM: northM / 2 });
+    const points = createControlPoints(drawForeshortened, listSiteOffsets(6));
+
+    const calibration = fitCalibration(displacePixel(points, 0, { x: 12, y: 0 }));
+
+    expect(getMeanCheckErrorPx(calibration, drawForeshortened)).toBeLessThan(4);
   });
 
   test('does not double GPS jitter beside a misplaced point', () => {
@@ -172,10 +193,7 @@ describe('fitCalibration errors', () => {
   });
 
   test('refuses four corners of which two are exchanged, whose affine fit is singular', () => {
-    const cornerOffsets = [-100, 100].flatMap((northM) =>
-      [-100, 100].map((eastM) => ({ eastM, northM })),
-    );
-    const points = exchangePixels(createControlPoints(drawToScale, cornerOffsets), 0, 1);
+    const points = exchangePixels(createControlPoints(drawToScale, CORNER_OFFSETS), 0, 1);
 
     expect(() => fitCalibration(points)).toThrow(expect.objectContaining({ code: 'singular_fit' }));
   });

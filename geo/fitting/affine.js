@@ -1,4 +1,5 @@
 import { Matrix, QrDecomposition } from 'ml-matrix';
+import { subtractPoints } from '../points.js';
 
 /**
  * @typedef {import('../points.js').Point} Point
@@ -69,8 +70,5 @@ export function applyInverseAffine(affine, point) {
  * @returns {Point[]}
  */
 export function getResiduals(affine, samples) {
-  return samples.map((sample) => {
-    const { x, y } = applyAffine(affine, sample);
-    return { x: sample.x - x, y: sample.y - y };
-  });
+  return samples.map((sample) => subtractPoints(sample, applyAffine(affine, sample)));
 }

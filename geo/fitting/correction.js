@@ -1,4 +1,4 @@
-import { getDistancePx } from '../points.js';
+import { addPoints, getDistancePx, subtractPoints } from '../points.js';
 import { getMean } from '../statistics.js';
 import {
   applyAffine,
@@ -8,6 +8,7 @@ import {
   getResiduals,
 } from './affine.js';
 import { estimateModel, fitDistortion } from './distortion.js';
+import { getShrinkageDisplacements } from './shrinkage.js';
 
 /**
  * @typedef {import('../points.js').Point} Point
@@ -86,20 +87,28 @@ export function fitCorrection(samples, affine) {
   const residuals = getResiduals(affine, samples);
   const model = estimateModel(sites, residuals);
   const distortion = fitDistortion(sites, residuals, model);
+  const shrinkage = getShrinkageDisplacements({
+    sites,
+    affinePoints: samples.map((sample) => applyAffine(affine, sample)),
+    residuals,
+    noiseRatio: model.noiseRatio,
+  });
 
+  // The shrinkage moves from the noise to the trend, so their sum at each site stays the same.
   const trend = fitAffine(
-    samples.map((sample, index) => ({ ...sample, ...distortion[index].trend })),
+    samples.map((sample, index) => ({
+      ...sample,
+      ...addPoints(distortion[index].trend, shrinkage[index]),
+    })),
   );
   const pixelsPerFrameUnit = getRootMeanSquare(
     samples.map((sample) => getDistancePx(sample, affine.center)),
   );
-  const nodes = distortion.map(({ weight, noise }, index) => ({
-    point: { x: samples[index].x, y: samples[index].y },
-    site: sites[index],
-    weight,
-    noise,
-    radius: getNoiseRadiusPx(noise) / pixelsPerFrameUnit,
-  }));
+  const nodes = samples.map(({ x, y }, index) => {
+    const noise = subtractPoints(distortion[index].noise, shrinkage[index]);
+    const radius = getNoiseRadiusPx(noise) / pixelsPerFrameUnit;
+    return { point: { x, y }, site: sites[index], weight: distortion[index].weight, noise, radius };
+  });
 
   const radiusM = Math.max(...samples.map(getOriginDistanceM));
   return {
