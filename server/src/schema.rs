@@ -141,7 +141,6 @@ diesel::joinable!(auth_sessions -> users (user_id));
 diesel::joinable!(group_maps -> groups (group_id));
 diesel::joinable!(group_maps -> users (set_by));
 diesel::joinable!(groups -> users (creator_id));
-diesel::joinable!(map_areas -> maps (map_id));
 diesel::joinable!(map_documents -> maps (map_id));
 diesel::joinable!(map_floors -> maps (map_id));
 diesel::joinable!(meeting_points -> groups (group_id));

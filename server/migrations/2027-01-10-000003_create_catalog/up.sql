@@ -28,8 +28,9 @@ CREATE TABLE map_floors (
     PRIMARY KEY (map_id, id)
 ) WITHOUT ROWID;
 
+-- Outlives the removal of a map, because phones still report arrivals on their installed copies.
 CREATE TABLE map_areas (
-    map_id TEXT NOT NULL REFERENCES maps (id) ON DELETE CASCADE,
+    map_id TEXT NOT NULL,
     id TEXT NOT NULL,
     floor_id TEXT NOT NULL,
     name TEXT NOT NULL,

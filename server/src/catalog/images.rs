@@ -17,10 +17,7 @@ pub struct ImageEntry {
 }
 
 pub fn list_images(content: &MapContent) -> Vec<ImageEntry> {
-    let mut images = vec![ImageEntry {
-        path: content.thumbnail_url.clone(),
-        expected_size: None,
-    }];
+    let mut images = Vec::new();
     for floor in &content.floors {
         images.push(ImageEntry {
             path: floor.image_url.clone(),
@@ -31,6 +28,18 @@ pub fn list_images(content: &MapContent) -> Vec<ImageEntry> {
                 (0..pyramid.level_count).flat_map(|level| list_tiles(floor, pyramid, level)),
             );
         }
+    }
+    if !images
+        .iter()
+        .any(|image| image.path == content.thumbnail_url)
+    {
+        images.insert(
+            0,
+            ImageEntry {
+                path: content.thumbnail_url.clone(),
+                expected_size: None,
+            },
+        );
     }
     images
 }

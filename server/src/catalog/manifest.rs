@@ -14,6 +14,7 @@ use crate::text::parse_name;
 
 pub const MANIFEST_FILE_NAME: &str = "map.json";
 
+const BYTE_ORDER_MARK: &[u8] = "\u{feff}".as_bytes();
 const FORMAT_VERSION: u32 = 1;
 const MAX_ID_LENGTH: usize = 64;
 const MAX_MAP_NAME_GRAPHEMES: usize = 80;
@@ -28,15 +29,27 @@ const AREAS_PER_FLOOR_RANGE: RangeInclusive<usize> = 0..=500;
 const VERTEX_COUNT_RANGE: RangeInclusive<usize> = 3..=64;
 
 pub fn parse_manifest(file_content: &[u8]) -> Result<MapContent, CatalogError> {
+    let file_content = file_content
+        .strip_prefix(BYTE_ORDER_MARK)
+        .unwrap_or(file_content);
     let manifest: Value = serde_json::from_slice(file_content).map_err(|error| {
         CatalogError::invalid_file(MANIFEST_FILE_NAME, format!("invalid JSON: {error}"))
     })?;
     // First, because another format can have other fields.
     validate_format_version(&manifest["formatVersion"])?;
-    let content = serde_path_to_error::deserialize(manifest)
+    let mut content = serde_path_to_error::deserialize(manifest)
         .map_err(|error| CatalogError::invalid_file(MANIFEST_FILE_NAME, error))?;
     validate_content(&content)?;
+    resolve_image_paths(&mut content);
     Ok(content)
+}
+
+/// Makes every URL relative to the package directory, and supplies a missing thumbnail.
+fn resolve_image_paths(content: &mut MapContent) {
+    if content.thumbnail_url.is_empty() {
+        content.thumbnail_url = content.floors[0].image_url.clone();
+    }
+    content.rewrite_urls(|url| url.trim_start_matches('/').to_owned());
 }
 
 /// A valid id is safe as a directory name and as a URL segment.

@@ -42,6 +42,9 @@ pub struct MapContent {
     pub center_lon: f64,
     /// The total size of the thumbnail, floor images and tiles.
     pub file_bytes: i64,
+    /// The image of the first floor if the package names no thumbnail.
+    #[serde(default)]
+    #[schema(required)]
     pub thumbnail_url: String,
     pub floors: Vec<Floor>,
     pub control_points: Vec<ControlPoint>,
@@ -113,17 +116,23 @@ pub struct AreaRecord {
     pub name: String,
 }
 
+impl MapContent {
+    pub fn rewrite_urls(&mut self, rewrite_url: impl Fn(&str) -> String) {
+        self.thumbnail_url = rewrite_url(&self.thumbnail_url);
+        for floor in &mut self.floors {
+            floor.image_url = rewrite_url(&floor.image_url);
+            if let Some(tiles) = &mut floor.tiles {
+                tiles.url_template = rewrite_url(&tiles.url_template);
+            }
+        }
+    }
+}
+
 impl VenueMap {
     /// Assigns `version` to the content of a package and turns its file paths into image URLs.
     pub fn new(mut content: MapContent, version: i32) -> Self {
         let url_prefix = format!("/img/{}/{version}/", content.id);
-        content.thumbnail_url.insert_str(0, &url_prefix);
-        for floor in &mut content.floors {
-            floor.image_url.insert_str(0, &url_prefix);
-            if let Some(tiles) = &mut floor.tiles {
-                tiles.url_template.insert_str(0, &url_prefix);
-            }
-        }
+        content.rewrite_urls(|path| format!("{url_prefix}{path}"));
         Self { version, content }
     }
 

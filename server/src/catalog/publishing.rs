@@ -45,8 +45,7 @@ pub fn import_package(
     image_store.flush_staged_images()?;
     let version = connection.immediate_transaction(|connection| {
         let version = queries::allocate_version(connection, &map_id)?;
-        queries::delete_map(connection, &map_id)?;
-        queries::insert_map(
+        queries::replace_map(
             connection,
             &VenueMap::new(package.content, version),
             &content_hash,

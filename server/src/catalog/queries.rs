@@ -80,6 +80,18 @@ pub fn find_version(connection: &mut SqliteConnection, map_id: &str) -> QueryRes
         .optional()
 }
 
+/// Returns the highest version that was ever assigned, also for a map that has been removed.
+pub fn find_last_version(
+    connection: &mut SqliteConnection,
+    map_id: &str,
+) -> QueryResult<Option<i32>> {
+    map_version_counters::table
+        .find(map_id)
+        .select(map_version_counters::last_version)
+        .first(connection)
+        .optional()
+}
+
 /// Returns the version of the map if it was imported from a package with `content_hash`.
 pub fn find_version_by_hash(
     connection: &mut SqliteConnection,
@@ -143,7 +155,7 @@ pub fn allocate_version(connection: &mut SqliteConnection, map_id: &str) -> Quer
         .get_result(connection)
 }
 
-pub fn insert_map(
+pub fn replace_map(
     connection: &mut SqliteConnection,
     venue_map: &VenueMap,
     content_hash: &[u8],
@@ -151,6 +163,10 @@ pub fn insert_map(
     let content = &venue_map.content;
     let document = serde_json::to_string(venue_map)
         .map_err(|error| diesel::result::Error::SerializationError(error.into()))?;
+
+    delete_map(connection, &content.id)?;
+    diesel::delete(map_areas::table.filter(map_areas::map_id.eq(&content.id)))
+        .execute(connection)?;
 
     diesel::insert_into(maps::table)
         .values((
@@ -188,7 +204,7 @@ pub fn insert_map(
     Ok(())
 }
 
-/// Deletes a map with its document, floors and areas. Returns whether it existed.
+/// Deletes a map with its document and floors. Returns whether it existed.
 pub fn delete_map(connection: &mut SqliteConnection, map_id: &str) -> QueryResult<bool> {
     let row_count = diesel::delete(maps::table.find(map_id)).execute(connection)?;
     Ok(row_count > 0)

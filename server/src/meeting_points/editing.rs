@@ -94,14 +94,14 @@ fn parse_request(
 }
 
 fn check_against_map(connection: &mut SqliteConnection, point: &MeetingPoint) -> ApiResult<()> {
-    let current_version = catalog::queries::find_version(connection, &point.map_id)?
+    let last_version = catalog::queries::find_last_version(connection, &point.map_id)?
         .ok_or(ApiError::NotFound("map"))?;
     ensure_valid(
-        (1..=current_version).contains(&point.map_version),
+        (1..=last_version).contains(&point.map_version),
         "mapVersion is not a version of this map",
     )?;
-    // A phone can still have an earlier version, whose floors and areas the catalog no longer has.
-    if point.map_version < current_version {
+    // A phone can still have an earlier version or a removed map, whose floors the catalog lacks.
+    if catalog::queries::find_version(connection, &point.map_id)? != Some(point.map_version) {
         return Ok(());
     }
 

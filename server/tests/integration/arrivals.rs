@@ -3,7 +3,7 @@ use std::time::Duration;
 use futures_util::future::join_all;
 use serde_json::json;
 
-use crate::support::{ApiResponse, MapPackage, TestApp, TestGroup, TestUser};
+use crate::support::{ApiResponse, MapPackage, TestApp, TestGroup, TestUser, remove_map};
 
 /// Returns a group, its sharing creator "Ana" and its member.
 async fn start_with_share() -> (TestApp, TestGroup, TestUser, TestUser) {
@@ -154,4 +154,15 @@ async fn unknown_area_is_refused() {
     post_arrival(&sender, &group, "unknown")
         .await
         .assert_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn arrival_on_an_installed_copy_of_a_removed_map_is_announced() {
+    let (app, group, sender, friend) = start_with_share().await;
+    let mut socket = friend.connect().await;
+    remove_map(&app.data_directory, "festival");
+
+    arrive_at_stage(&sender, &group).await;
+
+    assert_eq!(socket.drain_events("notification").await.len(), 1);
 }

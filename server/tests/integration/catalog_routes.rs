@@ -237,3 +237,18 @@ async fn only_images_of_the_manifest_are_served() {
         response.assert_error(404, "not_found");
     }
 }
+
+#[tokio::test]
+async fn thumbnail_defaults_to_the_image_of_the_first_floor() {
+    let app = TestApp::start().await;
+    MapPackage::new("festival")
+        .without_thumbnail()
+        .import_into(&app.data_directory);
+
+    let venue_map = app.client.get("/maps/festival").await.expect_json();
+
+    assert_eq!(
+        venue_map["thumbnailUrl"],
+        "/img/festival/1/floors/ground.png"
+    );
+}

@@ -6,6 +6,11 @@ use serde_json::{Value, json};
 use crate::support::MapPackage;
 
 #[track_caller]
+fn assert_accepted(package: &MapPackage) {
+    assert!(package.import_into(tempfile::tempdir().unwrap()).is_changed);
+}
+
+#[track_caller]
 fn assert_rejected(package: &MapPackage, expected_text: &str) {
     let data_directory = tempfile::tempdir().unwrap();
     let message = package
@@ -199,5 +204,20 @@ fn rejects_images_that_are_smaller_than_file_bytes() {
         "/fileBytes",
         1000,
         "fileBytes is 1000, but the images total 48 bytes",
+    );
+}
+
+#[test]
+fn accepts_a_byte_order_mark() {
+    let package = MapPackage::new("festival");
+    let manifest = format!("\u{feff}{}", package.get_field(""));
+    fs::write(package.path().join("map.json"), manifest).unwrap();
+    assert_accepted(&package);
+}
+
+#[test]
+fn accepts_a_url_with_a_leading_slash() {
+    assert_accepted(
+        &MapPackage::new("festival").with_field("/floors/0/imageUrl", "/floors/ground.png"),
     );
 }

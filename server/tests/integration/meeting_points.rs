@@ -1,6 +1,6 @@
 use serde_json::{Value, json};
 
-use crate::support::{MapPackage, TestApp, TestGroup, TestUser, merge_fields};
+use crate::support::{MapPackage, TestApp, TestGroup, TestUser, merge_fields, remove_map};
 
 async fn start_with_map() -> (TestApp, TestGroup, TestUser, TestUser) {
     let app = TestApp::start().await;
@@ -132,6 +132,16 @@ async fn phone_with_an_earlier_map_version_can_set_a_point() {
         set_meeting_point(&creator, &group, json!({})).await["mapVersion"],
         1
     );
+}
+
+#[tokio::test]
+async fn phone_with_a_removed_map_can_set_a_point() {
+    let (app, group, creator, _) = start_with_map().await;
+    remove_map(&app.data_directory, "festival");
+
+    let meeting_point = set_meeting_point(&creator, &group, json!({})).await;
+
+    assert_eq!(meeting_point["mapId"], "festival");
 }
 
 #[tokio::test]

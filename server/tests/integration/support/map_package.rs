@@ -96,6 +96,15 @@ impl MapPackage {
             )
     }
 
+    pub fn without_thumbnail(mut self) -> Self {
+        self.manifest
+            .as_object_mut()
+            .unwrap()
+            .remove("thumbnailUrl");
+        let floor_image = fs::metadata(self.path().join("floors/ground.png")).unwrap();
+        self.with_field("/fileBytes", floor_image.len())
+    }
+
     pub fn path(&self) -> &Path {
         self.directory.path()
     }
