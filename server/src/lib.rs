@@ -6,6 +6,7 @@ pub mod auth;
 pub mod broadcast;
 pub mod catalog;
 pub mod clock;
+pub mod concurrency_limit;
 pub mod config;
 pub mod db;
 pub mod error;

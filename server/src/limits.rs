@@ -4,6 +4,7 @@ use std::time::Duration;
 
 use ipnet::IpNet;
 
+use crate::concurrency_limit::ConcurrencyLimiter;
 use crate::config::Config;
 use crate::ids::UserId;
 use crate::rate_limit::RateLimiter;
@@ -18,6 +19,8 @@ pub struct RateLimits {
     /// Relay events, and the positions and arrivals that are posted over HTTP. A phone that shares
     /// with 20 groups and answers every position request sends 60 in 10 s.
     pub live_events: RateLimiter<UserId>,
+    /// All writes share one queue, which a single user must not be able to fill.
+    pub requests_in_progress: ConcurrencyLimiter<UserId>,
 }
 
 impl RateLimits {
@@ -32,6 +35,7 @@ impl RateLimits {
             sms_messages: RateLimiter::new(config.max_sms_per_day, Duration::from_hours(24)),
             join_attempts: RateLimiter::new(10, hour),
             live_events: RateLimiter::new(200, Duration::from_secs(10)),
+            requests_in_progress: ConcurrencyLimiter::new(100),
         }
     }
 
@@ -41,5 +45,6 @@ impl RateLimits {
         self.sms_messages.purge_expired(now);
         self.join_attempts.purge_expired(now);
         self.live_events.purge_expired(now);
+        self.requests_in_progress.purge_idle_keys();
     }
 }

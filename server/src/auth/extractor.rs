@@ -5,7 +5,7 @@ use std::pin::Pin;
 use actix_web::dev::Payload;
 use actix_web::http::header::AUTHORIZATION;
 use actix_web::web::Data;
-use actix_web::{FromRequest, HttpRequest};
+use actix_web::{FromRequest, HttpMessage, HttpRequest};
 use anyhow::Context;
 
 use super::{Caller, sessions};
@@ -23,7 +23,13 @@ impl FromRequest for Caller {
                 .app_data::<Data<AppState>>()
                 .context("AppState is not registered")?;
             let token = get_bearer_token(&request).ok_or(ApiError::Unauthorized)?;
-            sessions::authenticate_token(state, token).await
+            let caller = sessions::authenticate_token(state, token).await?;
+            let permit = state
+                .rate_limits
+                .requests_in_progress
+                .acquire(caller.user_id)?;
+            request.extensions_mut().insert(permit);
+            Ok(caller)
         })
     }
 }

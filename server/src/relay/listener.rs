@@ -10,8 +10,10 @@ use hyper::server::conn::http1;
 use hyper::service::{Service, service_fn};
 use hyper::{HeaderMap, Request, Response};
 use hyper_util::rt::{TokioIo, TokioTimer};
-use tokio::net::{TcpListener, TcpStream};
+use tokio::net::TcpListener;
 use tokio::time::sleep;
+
+use super::bounded_stream::BoundedStream;
 
 const HEADER_READ_TIMEOUT: Duration = Duration::from_secs(10);
 const ACCEPT_RETRY_DELAY: Duration = Duration::from_millis(100);
@@ -44,10 +46,10 @@ where
     }
 }
 
-async fn accept_stream(listener: &TcpListener) -> io::Result<TcpStream> {
+async fn accept_stream(listener: &TcpListener) -> io::Result<BoundedStream> {
     let (stream, _) = listener.accept().await?;
     stream.set_nodelay(true)?;
-    Ok(stream)
+    Ok(BoundedStream::new(stream))
 }
 
 /// Copies the URI and the one header that the upgrade reads, and drops the other headers.

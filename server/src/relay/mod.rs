@@ -1,5 +1,6 @@
 //! The Socket.IO relay. It runs on one async worker thread, so nothing in it may block.
 
+mod bounded_stream;
 mod connection;
 pub mod events;
 mod listener;

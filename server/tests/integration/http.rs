@@ -1,3 +1,7 @@
+use diesel::connection::SimpleConnection;
+use futures_util::StreamExt;
+use futures_util::stream::FuturesUnordered;
+use hereabouts_server::db::open_connection;
 use hereabouts_server::http::build_openapi_document;
 use reqwest::Method;
 use serde_json::{Value, json};
@@ -90,6 +94,20 @@ async fn malformed_body_is_an_invalid_request() {
             .await
             .assert_error(400, "invalid_request");
     }
+}
+
+#[tokio::test]
+async fn user_has_at_most_100_requests_in_progress() {
+    let app = TestApp::start().await;
+    let user = app.create_user("Ana").await;
+    let mut other_connection = open_connection(app.data_directory.path()).unwrap();
+    other_connection.batch_execute("BEGIN EXCLUSIVE").unwrap();
+
+    let responses: FuturesUnordered<_> = (0..120)
+        .map(|_| user.client.patch("/me", json!({})))
+        .collect();
+
+    assert!(responses.any(async |response| response.status == 429).await);
 }
 
 #[tokio::test]

@@ -5,8 +5,9 @@ use serde_json::json;
 use tokio::io::AsyncReadExt;
 use tokio::net::TcpStream;
 use tokio::time::timeout;
+use tokio_tungstenite::tungstenite::Message;
 
-use crate::support::{RelayClient, TestApp, TestUser, wait_until};
+use crate::support::{RelayClient, ServerProcess, TestApp, TestUser, wait_until};
 
 fn count_sockets(app: &TestApp, user: &TestUser) -> usize {
     let user_id = serde_json::from_value(json!(user.id)).unwrap();
@@ -137,4 +138,33 @@ async fn websocket_without_a_handshake_is_closed() {
         .await
         .wait_until_closed()
         .await;
+}
+
+#[tokio::test]
+async fn client_that_sends_pings_without_reading_the_pongs_is_closed() {
+    let app = TestApp::start().await;
+    let mut socket = app.create_user("Ana").await.connect().await;
+
+    // The pongs total 64 MB, far more than the kernel's socket buffers hold.
+    let result = socket
+        .send_copies(Message::Ping(vec![0; 125].into()), 500_000)
+        .await;
+
+    assert!(result.is_err());
+}
+
+#[tokio::test]
+async fn client_errors_add_nothing_to_the_log() {
+    let data_directory = tempfile::tempdir().unwrap();
+    let server = ServerProcess::start(&data_directory).await;
+    let mut socket = RelayClient::open_transport(server.relay_address).await;
+
+    // More requests for an unknown namespace than the socket's queue can hold replies for.
+    socket
+        .send_copies("40/unknown,".into(), 5000)
+        .await
+        .unwrap();
+    socket.close().await;
+
+    assert_eq!(server.read_log().lines().count(), 1);
 }

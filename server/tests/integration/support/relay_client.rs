@@ -5,7 +5,7 @@ use futures_util::{SinkExt, StreamExt};
 use serde_json::{Value, json};
 use tokio::net::TcpStream;
 use tokio::time::timeout;
-use tokio_tungstenite::tungstenite::Message;
+use tokio_tungstenite::tungstenite::{self, Message};
 use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async_with_config};
 
 const RECEIVE_TIMEOUT: Duration = Duration::from_secs(30);
@@ -146,6 +146,18 @@ impl RelayClient {
     pub async fn send_packet(&mut self, packet: impl Into<Message>) {
         // A write to a closed connection shows in the next read.
         self.stream.send(packet.into()).await.ok();
+    }
+
+    /// Sends without reading, and fails once the connection is closed.
+    pub async fn send_copies(
+        &mut self,
+        message: Message,
+        message_count: usize,
+    ) -> tungstenite::Result<()> {
+        for _ in 0..message_count {
+            self.stream.feed(message.clone()).await?;
+        }
+        self.stream.flush().await
     }
 
     /// Returns `None` once the connection is closed.
