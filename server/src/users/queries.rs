@@ -66,3 +66,9 @@ pub fn delete_user(connection: &mut SqliteConnection, user_id: UserId) -> QueryR
     diesel::delete(users::table.find(user_id)).execute(connection)?;
     Ok(())
 }
+
+/// `REINDEX` also rewrites the rows, because a `WITHOUT ROWID` table is its primary key's index.
+pub fn rebuild_table(connection: &mut SqliteConnection) -> QueryResult<()> {
+    diesel::sql_query("REINDEX users").execute(connection)?;
+    Ok(())
+}

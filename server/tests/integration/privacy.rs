@@ -1,10 +1,15 @@
 use std::fs;
 use std::path::Path;
+use std::sync::Arc;
 use std::time::Duration;
 
-use diesel::{QueryDsl, RunQueryDsl};
+use diesel::{ExpressionMethods, QueryDsl, RunQueryDsl, SqliteConnection};
 use hereabouts_server::db::open_connection;
+use hereabouts_server::error::ApiResult;
+use hereabouts_server::jobs::erase_deleted_accounts;
 use hereabouts_server::schema::{auth_sessions, sign_in_codes, users};
+use rand::rngs::StdRng;
+use rand::{RngExt, SeedableRng};
 use serde_json::json;
 use tempfile::tempdir;
 
@@ -147,6 +152,50 @@ async fn deleted_account_is_in_no_file() {
     ] {
         assert!(!contains_bytes(&content, text), "found {text}");
     }
+}
+
+/// Inserts and deletes enough rows that SQLite rebalances the pages of the table many times.
+fn insert_and_delete_users(connection: &mut SqliteConnection) -> ApiResult<()> {
+    let mut random = StdRng::seed_from_u64(1);
+    let mut deleted_ids = Vec::new();
+    for index in 0..8000 {
+        let id = format!("{:036x}", random.random::<u128>());
+        let marker = if index % 4 == 0 {
+            "retained"
+        } else {
+            "deleted"
+        };
+        diesel::insert_into(users::table)
+            .values((
+                users::id.eq(&id),
+                users::phone_hash.eq(format!("{:056x}{marker}", random.random::<u128>())),
+                users::created_at.eq(0),
+            ))
+            .execute(connection)?;
+        deleted_ids.extend((marker == "deleted").then_some(id));
+    }
+    for id in deleted_ids {
+        diesel::delete(users::table.find(id)).execute(connection)?;
+    }
+    Ok(())
+}
+
+#[tokio::test]
+async fn erasure_job_removes_the_copies_that_page_rebalancing_leaves() {
+    let app = TestApp::start().await;
+    app.state
+        .database
+        .write(insert_and_delete_users)
+        .await
+        .unwrap();
+
+    erase_deleted_accounts(Arc::clone(&app.state))
+        .await
+        .unwrap();
+
+    let content = read_all_files(app.data_directory.path());
+    assert!(contains_bytes(&content, "retained"));
+    assert!(!contains_bytes(&content, "deleted"));
 }
 
 #[tokio::test]
