@@ -9,10 +9,17 @@ use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use tokio::time::timeout;
 
 use crate::config::SmsConfig;
-use crate::error::{ApiError, ApiResult};
 
 /// Covers the whole SMTP exchange. lettre's own timeout covers only the connection attempt.
 const SEND_TIMEOUT: Duration = Duration::from_secs(8);
+
+#[derive(PartialEq)]
+pub enum SendOutcome {
+    Accepted,
+    Rejected,
+    /// The gateway may still deliver the message, and charge for it.
+    TimedOut,
+}
 
 pub struct SmsGateway {
     transport: AsyncSmtpTransport<Tokio1Executor>,
@@ -28,15 +35,18 @@ impl SmsGateway {
     }
 
     /// Sends `code` to the number `digits`, which is in E.164 format without the plus sign.
-    pub async fn send_code(&self, digits: &str, code: &str) -> ApiResult<()> {
+    pub async fn send_code(&self, digits: &str, code: &str) -> anyhow::Result<SendOutcome> {
         let message = self.build_message(digits, code)?;
-        let reason = match timeout(SEND_TIMEOUT, self.transport.send(message)).await {
-            Ok(Ok(_)) => return Ok(()),
-            Ok(Err(error)) => describe_error(&error),
-            Err(_) => format!("no reply within {} s", SEND_TIMEOUT.as_secs()),
+        let (outcome, reason) = match timeout(SEND_TIMEOUT, self.transport.send(message)).await {
+            Ok(Ok(_)) => return Ok(SendOutcome::Accepted),
+            Ok(Err(error)) => (SendOutcome::Rejected, describe_error(&error)),
+            Err(_) => (
+                SendOutcome::TimedOut,
+                format!("no reply within {} s", SEND_TIMEOUT.as_secs()),
+            ),
         };
         tracing::error!(reason, "the SMS gateway did not accept a message");
-        Err(ApiError::SmsUnavailable)
+        Ok(outcome)
     }
 
     fn build_message(&self, digits: &str, code: &str) -> anyhow::Result<Message> {

@@ -13,6 +13,7 @@ use super::queries;
 use super::tokens::TOKEN_LIFETIME;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::AuthSessionId;
+use crate::sms::SendOutcome;
 use crate::state::AppState;
 use crate::timestamp::Timestamp;
 use crate::users;
@@ -27,19 +28,24 @@ pub async fn send_code(
     phone_number: &PhoneNumber,
     client_network: IpNet,
 ) -> ApiResult<()> {
+    // Fails while the database is locked, so that no SMS carries a code that cannot be stored.
+    state.database.write(|_| Ok(())).await?;
     let phone_key = state.hasher.derive_phone_key(phone_number);
     acquire_sms_quota(state, &phone_key, client_network)?;
 
     let code = SignInCode::generate();
     let code_hash = state.hasher.hash_code(phone_number, &code).await?;
-    if let Err(error) = state
+    let outcome = state
         .sms_gateway
         .send_code(phone_number.as_digits(), code.as_str())
-        .await
-    {
-        // Retries during an outage must not block the number for an hour.
+        .await?;
+    if outcome != SendOutcome::Accepted {
+        // Retries during an outage must not block the number for an hour, or everyone for a day.
         state.rate_limits.code_requests_by_phone.release(&phone_key);
-        return Err(error);
+        if outcome == SendOutcome::Rejected {
+            state.rate_limits.sms_messages.release(&());
+        }
+        return Err(ApiError::SmsUnavailable);
     }
 
     let expires_at = state.clock.now() + CODE_LIFETIME;

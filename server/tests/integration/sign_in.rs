@@ -1,6 +1,8 @@
 use std::time::Duration;
 
+use diesel::connection::SimpleConnection;
 use futures_util::future::join_all;
+use hereabouts_server::db::open_connection;
 use reqwest::Method;
 use serde_json::{Value, json};
 
@@ -309,4 +311,27 @@ async fn gateway_outage_does_not_use_up_the_limit_of_a_number() {
     app.smtp_server.set_behavior(SmtpBehavior::Accept);
 
     request_code(&app, PHONE_NUMBER).await.assert_status(204);
+}
+
+#[tokio::test]
+async fn rejected_message_does_not_count_toward_the_daily_limit() {
+    let app = TestApp::start_with_variables(&[("MAX_SMS_PER_DAY", "1")]).await;
+    app.smtp_server.set_behavior(SmtpBehavior::RejectRecipient);
+    request_code(&app, PHONE_NUMBER).await;
+
+    app.smtp_server.set_behavior(SmtpBehavior::Accept);
+
+    request_code(&app, PHONE_NUMBER).await.assert_status(204);
+}
+
+#[tokio::test]
+async fn locked_database_refuses_a_code_request_before_the_sms_is_sent() {
+    let app = TestApp::start().await;
+    let mut other_connection = open_connection(app.data_directory.path()).unwrap();
+    other_connection.batch_execute("BEGIN EXCLUSIVE").unwrap();
+
+    let response = request_code(&app, PHONE_NUMBER).await;
+
+    response.assert_error(503, "database_unavailable");
+    assert!(app.smtp_server.get_messages().is_empty());
 }
