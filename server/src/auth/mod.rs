@@ -5,7 +5,7 @@ mod extractor;
 pub mod hashing;
 mod models;
 mod phone_number;
-mod queries;
+pub mod queries;
 mod routes;
 pub mod sessions;
 pub mod sign_in;

@@ -4,6 +4,7 @@ use diesel::{
 };
 
 use super::Caller;
+use crate::error::{ApiError, ApiResult};
 use crate::ids::AuthSessionId;
 use crate::schema::{auth_sessions, settings, sign_in_codes};
 use crate::timestamp::Timestamp;
@@ -89,11 +90,13 @@ pub fn insert_session(
     Ok(())
 }
 
-pub fn has_session(connection: &mut SqliteConnection, caller: Caller) -> QueryResult<bool> {
+/// Fails as unauthorized if the caller's session was revoked.
+pub fn require_session(connection: &mut SqliteConnection, caller: Caller) -> ApiResult<()> {
     let session = auth_sessions::table
         .find(caller.auth_session_id)
         .filter(auth_sessions::user_id.eq(caller.user_id));
-    diesel::select(exists(session)).get_result(connection)
+    let has_session: bool = diesel::select(exists(session)).get_result(connection)?;
+    has_session.then_some(()).ok_or(ApiError::Unauthorized)
 }
 
 pub fn extend_session(

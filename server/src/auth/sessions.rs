@@ -2,7 +2,7 @@
 
 use super::tokens::TOKEN_LIFETIME;
 use super::{Caller, queries};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::groups::changes::{Change, commit_changes};
 use crate::state::AppState;
 use crate::{sharing, users};
@@ -15,11 +15,10 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Call
 
 /// Fails if the caller's session was revoked.
 pub async fn require_session(state: &AppState, caller: Caller) -> ApiResult<()> {
-    let has_session = state
+    state
         .database
-        .read(move |connection| Ok(queries::has_session(connection, caller)?))
-        .await?;
-    has_session.then_some(()).ok_or(ApiError::Unauthorized)
+        .read(move |connection| queries::require_session(connection, caller))
+        .await
 }
 
 /// Issues a further token. Earlier tokens stay valid, because the reply may never arrive.

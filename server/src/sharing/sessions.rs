@@ -2,7 +2,7 @@
 
 use super::models::{ShareSession, ShareState};
 use super::queries;
-use crate::auth::Caller;
+use crate::auth::{self, Caller};
 use crate::error::{ApiResult, ensure_valid};
 use crate::groups::changes::commit_changes;
 use crate::groups::membership::require_member;
@@ -22,6 +22,8 @@ pub async fn start_session(
 ) -> ApiResult<ShareSession> {
     let now = state.clock.now();
     commit_changes(state, move |connection, changes| {
+        // A sign-out since the authentication of this request would not have stopped this session.
+        auth::queries::require_session(connection, caller)?;
         require_member(connection, group_id, caller.user_id)?;
         ensure_valid(
             ends_at.is_none_or(|ends_at| ends_at > now),

@@ -1,6 +1,9 @@
 use std::time::Duration;
 
+use hereabouts_server::auth::sessions::{authenticate_token, revoke_session};
 use hereabouts_server::auth::tokens::TokenCodec;
+use hereabouts_server::error::ApiError;
+use hereabouts_server::sharing::sessions::start_session;
 use serde_json::json;
 
 use crate::support::{TestApp, TestUser};
@@ -150,4 +153,17 @@ async fn purge_closes_the_socket_of_an_expired_token() {
     app.run_purge_job().await;
 
     socket.wait_until_closed().await;
+}
+
+#[tokio::test]
+async fn request_authenticated_before_a_sign_out_starts_no_share_after_it() {
+    let app = TestApp::start().await;
+    let (group, user, _) = app.create_group_of_two().await;
+    let group_id = serde_json::from_value(json!(group.id)).unwrap();
+    let caller = authenticate_token(&app.state, &user.token).await.unwrap();
+    revoke_session(&app.state, caller).await.unwrap();
+
+    let result = start_session(&app.state, caller, group_id, None).await;
+
+    assert!(matches!(result, Err(ApiError::Unauthorized)));
 }
