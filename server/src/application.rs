@@ -1,11 +1,13 @@
 //! Starts and stops the parts of the server.
 
+use std::fs::{File, TryLockError};
 use std::io;
 use std::net::SocketAddr;
+use std::path::Path;
 use std::sync::Arc;
 
 use actix_web::dev::ServerHandle;
-use anyhow::Context;
+use anyhow::{Context, bail};
 use tokio::net::{TcpListener, TcpSocket};
 use tokio::runtime::{Builder, Runtime};
 use tokio_cron_scheduler::JobScheduler;
@@ -19,6 +21,7 @@ use crate::{http, jobs};
 
 /// After a restart, every client reconnects within a few seconds.
 const LISTEN_BACKLOG: u32 = 4096;
+const LOCK_FILE_NAME: &str = "serve.lock";
 
 /// Builds the runtime of the relay and the jobs. Actix starts its own worker threads.
 ///
@@ -38,12 +41,15 @@ pub struct Application {
     http_server: ServerHandle,
     relay: Relay,
     scheduler: JobScheduler,
+    _lock_file: File,
 }
 
 impl Application {
     pub async fn start(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<Self> {
         let state = Arc::new(AppState::new(config, clock)?);
         state.hasher.check_secret(&state.database).await?;
+        let lock_file = lock_data_directory(&state.config.data_directory)
+            .context("cannot lock HEREABOUTS_DATA_DIRECTORY")?;
         load_registry(&state).await?;
 
         let http_listener = bind_listener(state.config.http_address)
@@ -60,6 +66,7 @@ impl Application {
             relay: Relay::start(relay_listener, Arc::clone(&state)),
             http_server: http::start_server(http_listener.into_std()?, Arc::clone(&state))?,
             state,
+            _lock_file: lock_file,
         };
         tracing::info!(%http_address, %relay_address, "listening");
         Ok(application)
@@ -73,6 +80,16 @@ impl Application {
         self.state.database.truncate_write_ahead_log().await;
         tracing::info!("stopped");
         Ok(())
+    }
+}
+
+/// A second server's registry would miss this one's changes, and keep relaying to removed members.
+fn lock_data_directory(data_directory: &Path) -> anyhow::Result<File> {
+    let lock_file = File::create(data_directory.join(LOCK_FILE_NAME))?;
+    match lock_file.try_lock() {
+        Ok(()) => Ok(lock_file),
+        Err(TryLockError::WouldBlock) => bail!("another `hereabouts-server serve` is using it"),
+        Err(TryLockError::Error(error)) => Err(error.into()),
     }
 }
 

@@ -3,7 +3,7 @@ use std::path::Path;
 use hereabouts_server::config::{Config, Environment};
 use tempfile::tempdir;
 
-use crate::support::{ProcessOptions, ServerProcess, build_variables};
+use crate::support::{ProcessOptions, ServerProcess, TestApp, build_variables};
 
 fn parse_config(name: &str, value: &str) -> Result<Config, String> {
     let variables = build_variables(Path::new("data"), "smtp://127.0.0.1", &[(name, value)]);
@@ -134,4 +134,14 @@ async fn occupied_port_stops_the_start() {
         output.contains("cannot listen on HEREABOUTS_RELAY_ADDRESS"),
         "{output}"
     );
+}
+
+#[tokio::test]
+async fn data_directory_of_a_running_server_stops_the_start() {
+    let app = TestApp::start().await;
+
+    let result = ServerProcess::try_start(&app.data_directory, ProcessOptions::default()).await;
+
+    let output = result.err().unwrap();
+    assert!(output.contains("HEREABOUTS_DATA_DIRECTORY"), "{output}");
 }

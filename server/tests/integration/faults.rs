@@ -85,13 +85,14 @@ async fn running_share_continues_after_a_restart() {
 
 #[tokio::test]
 async fn share_that_ended_during_the_downtime_is_expired() {
-    let app = TestApp::start().await;
+    let mut app = TestApp::start().await;
     let (group, sender, _) = app.create_group_of_two().await;
     // The fake clock stays before this time; the system clock of the next server is after it.
     sender
         .start_sharing(&group, Some(app.clock.now() + Duration::from_millis(1)))
         .await;
 
+    app.shut_down();
     let server = ServerProcess::start(&app.data_directory).await;
 
     server
@@ -103,7 +104,7 @@ async fn share_that_ended_during_the_downtime_is_expired() {
 
 #[tokio::test]
 async fn stopped_share_stays_stopped_in_the_next_process() {
-    let app = TestApp::start().await;
+    let mut app = TestApp::start().await;
     let (group, sender, _) = app.create_group_of_two().await;
     sender.start_sharing(&group, None).await;
     sender
@@ -112,6 +113,7 @@ async fn stopped_share_stays_stopped_in_the_next_process() {
         .await
         .assert_status(204);
 
+    app.shut_down();
     let server = ServerProcess::start(&app.data_directory).await;
 
     server

@@ -71,6 +71,17 @@ impl TestApp {
         }
     }
 
+    /// Stops the server and keeps the data directory.
+    pub fn shut_down(&mut self) {
+        self.shutdown_token.cancel();
+        if let Some(server_thread) = self.server_thread.take() {
+            assert!(
+                server_thread.join().is_ok() || thread::panicking(),
+                "the server thread panicked"
+            );
+        }
+    }
+
     pub async fn run_purge_job(&self) {
         purge_expired_data(Arc::clone(&self.state)).await.unwrap();
     }
@@ -123,12 +134,7 @@ impl TestApp {
 
 impl Drop for TestApp {
     fn drop(&mut self) {
-        self.shutdown_token.cancel();
-        let result = self.server_thread.take().unwrap().join();
-        assert!(
-            result.is_ok() || thread::panicking(),
-            "the server thread panicked"
-        );
+        self.shut_down();
     }
 }
 
