@@ -1,6 +1,11 @@
 import epsgIndex from 'epsg-index/all.json' with { type: 'json' };
 import proj4 from 'proj4';
 import { createBuildError, quoteText } from '../problems.js';
+import {
+  createEpsgProjection,
+  createProjStringProjection,
+  createWktProjection,
+} from './projections.js';
 
 /**
  * @typedef {object} CrsDeclaration
@@ -14,22 +19,9 @@ import { createBuildError, quoteText } from '../problems.js';
  * @property {(coordinates: number[]) => { lat: number, lon: number }} getPosition NaN if undefined.
  */
 
-const EPSG_CODE_PATTERN = /^(?:EPSG\s*:?\s*)?(\d+)$/i;
+// QGIS displays a system as "EPSG:4326 - WGS 84".
+const EPSG_CODE_PATTERN = /^(?:EPSG\s*:?\s*)?(\d+)(?: - .*)?$/i;
 const WKT_EPSG_CODE_PATTERN = /(?:ID|AUTHORITY)\["EPSG","?(\d+)"?\]\]$/;
-const WKT_GEOGRAPHIC_CODE_PATTERN = /GEOGCS\[.*?UNIT\[[^\]]*\]\],AUTHORITY\["EPSG","(\d+)"\]/;
-const DATUM_SHIFT_PATTERN = /\+(towgs84|nadgrids)=\S+/;
-const KNOWN_DATUM_PATTERN = /\+(towgs84=|nadgrids=@null|datum=|ellps=(GRS80|WGS84))/;
-
-/**
- * Prefers proj4's own datum shift to that of epsg-index, which names grid files that proj4 lacks
- * (EPSG:27700), or is off by up to 170 m (EPSG:28992).
- */
-function getProjString(epsgEntry) {
-  const geographicCode = WKT_GEOGRAPHIC_CODE_PATTERN.exec(epsgEntry.wkt)?.[1];
-  const datumShift = proj4.Proj(`+proj=longlat +datum=EPSG_${geographicCode}`).datum_params;
-  if (!datumShift) return epsgEntry.proj4;
-  return `${epsgEntry.proj4.replace(DATUM_SHIFT_PATTERN, '')} +towgs84=${datumShift.join(',')}`;
-}
 
 /** WKT is resolved by its EPSG code if possible: proj4 misreads that of some, such as EPSG:2056. */
 function findEpsgEntry({ text, location }) {
@@ -39,13 +31,8 @@ function findEpsgEntry({ text, location }) {
 }
 
 function createProjection(text, epsgEntry) {
-  try {
-    if (!epsgEntry) return proj4.Proj(text);
-    const projString = getProjString(epsgEntry);
-    return KNOWN_DATUM_PATTERN.test(projString) ? proj4.Proj(projString) : null;
-  } catch {
-    return null;
-  }
+  if (epsgEntry) return createEpsgProjection(epsgEntry);
+  return text.includes('[') ? createWktProjection(text) : createProjStringProjection(text);
 }
 
 /**
@@ -61,8 +48,9 @@ export function resolveCrs(declaration) {
   if (!projection) {
     throw createBuildError(
       declaration.location,
-      `crs ${name} cannot be converted to GPS coordinates. Give a supported EPSG code, such as ` +
-        '"EPSG:3857", or a PROJ string as the floor\'s "crs"',
+      `crs ${name} cannot be converted accurately to GPS coordinates. Export the ` +
+        'points in EPSG:4326, or set the floor\'s "crs" to a supported EPSG code or to a PROJ ' +
+        'string with +towgs84',
     );
   }
 

@@ -17,11 +17,11 @@ function isNearArea({ lat, lon }, [north, west, south, east]) {
   return lat >= south - margin && lat <= north + margin && degreesFromWest <= width + 2 * margin;
 }
 
-function describeInvalidDegrees([lon, lat], hasValidPoint, crs) {
+function describeInvalidDegrees([lon, lat], areOtherPointsValid, crs) {
   if (isInDegreeRange([lat, lon])) {
     return `latitude ${lat} is out of range (-90 to 90); latitude and longitude may be swapped`;
   }
-  if (hasValidPoint) {
+  if (areOtherPointsValid) {
     return (
       `latitude ${lat}, longitude ${lon} is out of range for degrees (±90, ±180); ` +
       'look for a missing decimal point'
@@ -35,8 +35,8 @@ function assertDegrees(points, crs) {
   const invalidPoints = points.filter(({ coordinates }) => !isInDegreeRange(coordinates));
   if (invalidPoints.length === 0) return;
   const [{ coordinates, location }] = invalidPoints;
-  const hasValidPoint = invalidPoints.length < points.length;
-  throw createBuildError(location, describeInvalidDegrees(coordinates, hasValidPoint, crs));
+  const areOtherPointsValid = invalidPoints.length <= points.length / 2;
+  throw createBuildError(location, describeInvalidDegrees(coordinates, areOtherPointsValid, crs));
 }
 
 function assertLengths(points, crs) {

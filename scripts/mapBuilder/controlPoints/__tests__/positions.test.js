@@ -31,16 +31,18 @@ test.each([
   expect(getDistanceM(point, expectedPosition)).toBeLessThan(1);
 });
 
-test.each(['2056', 'epsg: 2056', 'PROJCRS["CH1903+ / LV95",ID["EPSG",2056]]'])(
-  'reads %s as an EPSG code',
-  (crsText) => {
-    const coordinates = [2_624_000, 1_096_000];
+test.each([
+  '2056',
+  'epsg: 2056',
+  'EPSG:2056 - CH1903+ / LV95',
+  'PROJCRS["CH1903+ / LV95",ID["EPSG",2056]]',
+])('reads %s as an EPSG code', (crsText) => {
+  const coordinates = [2_624_000, 1_096_000];
 
-    expect(convertCoordinates(crsText, coordinates)).toEqual(
-      convertCoordinates('EPSG:2056', coordinates),
-    );
-  },
-);
+  expect(convertCoordinates(crsText, coordinates)).toEqual(
+    convertCoordinates('EPSG:2056', coordinates),
+  );
+});
 
 test('reads WKT without an EPSG code', () => {
   const wkt =
@@ -73,4 +75,38 @@ test('suspects a missing decimal point if the other points are in degrees', () =
   expect(() => convertCoordinates(undefined, [8.5, 47.25], [8.6, 4726])).toThrow(
     /line 3: .* missing decimal point/,
   );
+});
+
+test('suspects metres if only a few points are in the range of degrees', () => {
+  expect(() => convertCoordinates(undefined, [0, 0], [400, 0], [400, 300])).toThrow(
+    'looks like metres',
+  );
+});
+
+test.each([
+  ['NAD27', 'EPSG:26711'],
+  ['ED50', 'EPSG:23029'],
+  ['AGD84', 'EPSG:20355'],
+  ['a shifted datum on the GRS 80 ellipsoid', 'EPSG:6991'],
+  ['a PROJ string without a datum shift', '+proj=utm +zone=30 +ellps=intl'],
+  ['a PROJ string with a regional datum', '+proj=utm +zone=11 +datum=NAD27'],
+  ['a projection that PROJ versions define differently', 'EPSG:4087'],
+  [
+    'WKT with a regional datum',
+    'GEOGCS["Local",DATUM["Local",SPHEROID["GRS 1980",6378137,298.257222101]],' +
+      'PRIMEM["Greenwich",0],UNIT["Degree",0.017453292519943295]]',
+  ],
+])('refuses %s, whose conversion would be inaccurate', (_description, crsText) => {
+  expect(() => convertCoordinates(crsText, [500_000, 4_000_000])).toThrow(
+    /^map\.json, crs: .* cannot be converted accurately/,
+  );
+});
+
+// Expected value: gdaltransform, as above.
+test('applies the datum shift of a PROJ string', () => {
+  const crsText = '+proj=utm +zone=30 +ellps=intl +towgs84=-84,-107,-120';
+
+  const [point] = convertCoordinates(crsText, [440_000, 4_474_000]);
+
+  expect(getDistanceM(point, { lat: 40.412579, lon: -3.708482 })).toBeLessThan(1);
 });
