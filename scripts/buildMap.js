@@ -9,16 +9,6 @@ const USAGE = `Usage: npm run map:build -- SOURCE_DIRECTORY OUTPUT_DIRECTORY
 
 Builds a map package from the map.json and the images in SOURCE_DIRECTORY. See docs/maps.md.`;
 
-/** Replaces the default action of SIGINT and SIGTERM, which would leave the staging directory. */
-function createInterruptSignal() {
-  const controller = new AbortController();
-  controller.signal.addEventListener('abort', () => console.error('\nStopping after this floor.'));
-  for (const signalName of ['SIGINT', 'SIGTERM']) {
-    process.on(signalName, () => controller.abort(new Error(`interrupted by ${signalName}`)));
-  }
-  return controller.signal;
-}
-
 async function runCommand(commandArguments) {
   if (commandArguments.some((argument) => ['-h', '--help'].includes(argument))) {
     console.log(USAGE);
@@ -32,17 +22,15 @@ async function runCommand(commandArguments) {
   const [sourceDirectory, outputDirectory] = commandArguments.map((argument) =>
     path.resolve(process.env.INIT_CWD ?? '.', argument),
   );
-  const signal = createInterruptSignal();
   try {
     const build = await buildMapPackage(sourceDirectory, outputDirectory, {
       onProgress: createProgressPrinter(process.stdout),
-      signal,
     });
     console.log(formatBuildSummary(build, outputDirectory));
     return 0;
   } catch (error) {
     const isFileSystemError = 'syscall' in error;
-    if (!(error instanceof MapBuildError || isFileSystemError || signal.aborted)) throw error;
+    if (!(error instanceof MapBuildError || isFileSystemError)) throw error;
     console.error(`${error.message.replace(/^/gm, 'Error: ')}\nNo package was written.`);
     return 1;
   }

@@ -21,13 +21,10 @@ import { readMapSource } from './source/readMapSource.js';
  * @param {string} outputDirectory Absent, empty or an earlier package.
  * @param {object} [options]
  * @param {(floorId: string, completedRatio: number) => void} [options.onProgress]
- * @param {AbortSignal} [options.signal] Takes effect after the current floor, since libvips cannot
- *   be interrupted.
  * @returns {Promise<MapBuild>}
  * @throws {import('./problems.js').MapBuildError}
  */
-export async function buildMapPackage(sourceDirectory, outputDirectory, options = {}) {
-  const { onProgress, signal } = options;
+export async function buildMapPackage(sourceDirectory, outputDirectory, { onProgress } = {}) {
   await assertReplaceable(outputDirectory);
   const source = await readMapSource(sourceDirectory);
   const floors = source.floors.map(calibrateFloor);
@@ -35,7 +32,6 @@ export async function buildMapPackage(sourceDirectory, outputDirectory, options 
   return writeDirectoryAtomically(outputDirectory, async (packageDirectory) => {
     for (const floor of floors) {
       await writeFloorImages(floor, packageDirectory, (ratio) => onProgress?.(floor.id, ratio));
-      signal?.throwIfAborted();
     }
     await writeThumbnail(floors[0], packageDirectory);
 

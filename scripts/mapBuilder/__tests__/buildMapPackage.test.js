@@ -98,15 +98,24 @@ test.each(['png', 'jpeg', 'webp'])('keeps the full size of a small %s image', as
   expect(await getImageSize(files['floors/ground/image.webp'])).toEqual([400, 300]);
 });
 
-test('applies EXIF rotation', async () => {
-  const storedImage = drawBlackSquare(createBlankImage({ widthPx: 300, heightPx: 400 }), 0, 0);
+describe('an image with an EXIF rotation', () => {
+  let files;
+  let manifest;
 
-  const { files, manifest } = await buildFromImage(
-    storedImage.jpeg().withMetadata({ orientation: 6 }),
-  );
+  beforeAll(async () => {
+    const storedImage = drawBlackSquare(createBlankImage({ widthPx: 300, heightPx: 400 }), 0, 0);
+    ({ files, manifest } = await buildFromImage(
+      storedImage.jpeg().withMetadata({ orientation: 6 }),
+    ));
+  });
 
-  expect(manifest.floors[0]).toMatchObject({ widthPx: 400, heightPx: 300 });
-  expect(await getBrightness(files['floors/ground/image.webp'], 380, 20)).toBeLessThan(10);
+  test('has the size in which it is displayed', () => {
+    expect(manifest.floors[0]).toMatchObject({ widthPx: 400, heightPx: 300 });
+  });
+
+  test('is written rotated', async () => {
+    expect(await getBrightness(files['floors/ground/image.webp'], 380, 20)).toBeLessThan(10);
+  });
 });
 
 test('puts a transparent image on white', async () => {
@@ -115,27 +124,26 @@ test('puts a transparent image on white', async () => {
   expect(await getBrightness(files['floors/ground/image.webp'], 0, 0)).toBe(255);
 });
 
-test('names a truncated image and leaves nothing behind', async () => {
-  const imageBytes = await createBlankImage().png().toBuffer();
-  const { parentDirectory, sourceDirectory, outputDirectory } = await writeMapSource({
-    files: { 'site.png': imageBytes.subarray(0, imageBytes.length / 2) },
+describe('a truncated image', () => {
+  let source;
+  let buildError;
+
+  beforeAll(async () => {
+    const imageBytes = await createBlankImage().png().toBuffer();
+    const files = { 'site.png': imageBytes.subarray(0, imageBytes.length / 2) };
+    source = await writeMapSource({ files });
+    buildError = await buildMapPackage(source.sourceDirectory, source.outputDirectory).catch(
+      (error) => error,
+    );
   });
 
-  await expect(buildMapPackage(sourceDirectory, outputDirectory)).rejects.toThrow(
-    'site.png: the image cannot be converted',
-  );
-  expect(readdirSync(parentDirectory)).toEqual(['source']);
-});
-
-test('leaves nothing behind if it is aborted', async () => {
-  const { parentDirectory, sourceDirectory, outputDirectory } = await writeMapSource();
-  const controller = new AbortController();
-  const options = { signal: controller.signal, onProgress: () => controller.abort() };
-
-  await expect(buildMapPackage(sourceDirectory, outputDirectory, options)).rejects.toMatchObject({
-    name: 'AbortError',
+  test('is named in the error', () => {
+    expect(buildError.message).toContain('site.png: the image cannot be converted');
   });
-  expect(readdirSync(parentDirectory)).toEqual(['source']);
+
+  test('leaves no file behind', () => {
+    expect(readdirSync(source.parentDirectory)).toEqual(['source']);
+  });
 });
 
 test('does not tile a floor of 4096 px', async () => {

@@ -1,8 +1,9 @@
 import { existsSync, renameSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, realpath, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, readFile, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { createBuildError, quoteText } from '../problems.js';
 import { isPackagePath, MANIFEST_PATH } from './packageLayout.js';
+import { runWithStagingDirectory } from './stagingDirectory.js';
 
 const FILE_MANAGER_FILE_NAMES = ['.DS_Store', 'Thumbs.db', 'desktop.ini'];
 
@@ -72,15 +73,12 @@ export async function writeDirectoryAtomically(outputDirectory, writeContents) {
   // A sibling of the target is on the same file system, which a rename requires.
   const parentDirectory = path.dirname(targetDirectory);
   await mkdir(parentDirectory, { recursive: true });
-  const stagingDirectory = await mkdtemp(path.join(parentDirectory, '.map-build-'));
-  try {
+  return runWithStagingDirectory(parentDirectory, async (stagingDirectory) => {
     const newDirectory = path.join(stagingDirectory, 'new');
     await mkdir(newDirectory);
     const result = await writeContents(newDirectory);
     await assertReplaceable(targetDirectory);
     replaceDirectory(targetDirectory, newDirectory, path.join(stagingDirectory, 'previous'));
     return result;
-  } finally {
-    await rm(stagingDirectory, { recursive: true, force: true });
-  }
+  });
 }
