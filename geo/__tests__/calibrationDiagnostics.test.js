@@ -100,6 +100,22 @@ describe('findOutliers', () => {
     ]);
   });
 
+  test('names a mistyped pixel among only 5 points of a plan', () => {
+    const points = displacePixel(PLAN_POINTS.slice(0, 5), 3, { x: 500, y: 0 });
+
+    expect(findOutliers(points)).toMatchObject([{ index: 3, severity: 'error' }]);
+  });
+
+  test('refuses none of 6 correct points of a drawing with an enlarged centre', () => {
+    function drawWithEnlargedCenter({ eastM, northM }) {
+      const scale = 200 / (100 + Math.hypot(eastM, northM));
+      return drawToScale({ eastM: eastM * scale, northM: northM * scale });
+    }
+    const points = createControlPoints(drawWithEnlargedCenter, listSiteOffsets(6, 41));
+
+    expect(findOutliers(points).map(({ severity }) => severity)).not.toContain('error');
+  });
+
   test('only warns of a moderate miss', () => {
     const points = displacePixel(PLAN_POINTS, 0, { x: 100, y: 0 });
 

@@ -17,11 +17,18 @@ const MIN_INLIER_COUNT = 4;
 // A miss has a severity if it exceeds every value of one of that severity's thresholds.
 const THRESHOLDS = {
   error: [
-    { extentRatio: 0.12, standardDeviations: 8, inlierCount: 5 },
+    { extentRatio: 0.12, standardDeviations: 8, inlierCount: 6 },
+    // Few inliers often agree by chance, which understates the standard deviation.
+    { extentRatio: 0.12, standardDeviations: 16, inlierCount: 5 },
+    { extentRatio: 0.12, standardDeviations: 40, inlierCount: MIN_INLIER_COUNT },
     // A mistyped position lies far from the others, where the standard deviation is large.
+    { extentRatio: 0.7, standardDeviations: 2, inlierCount: 10 },
+    { extentRatio: 1, standardDeviations: 2, inlierCount: MIN_INLIER_COUNT },
+  ],
+  warning: [
+    { extentRatio: 0.03, standardDeviations: 7, inlierCount: MIN_INLIER_COUNT },
     { extentRatio: 0.7, standardDeviations: 2, inlierCount: MIN_INLIER_COUNT },
   ],
-  warning: [{ extentRatio: 0.03, standardDeviations: 7, inlierCount: MIN_INLIER_COUNT }],
 };
 
 function crossValidateSamples(samples, frame) {

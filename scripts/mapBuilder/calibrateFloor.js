@@ -9,9 +9,12 @@ import { getMean } from '../../geo/statistics.js';
 import {
   checkCoverage,
   checkDistantPositions,
-  checkExtent,
+  checkExchangedPoints,
+  checkExpectedError,
   checkFolds,
+  checkGroundExtent,
   checkOrientation,
+  checkPixelExtent,
   checkPointsInImage,
   describeOutlier,
 } from './calibrationChecks.js';
@@ -74,23 +77,27 @@ export function calibrateFloor(floor) {
       .filter((outlier) => outlier.severity === severity)
       .map((outlier) => describeOutlier(floor, outlier));
   // The most specific cause comes first: one mistyped point can also stretch or mirror the fit.
+  assertNoProblems(checkPixelExtent(floor));
+  assertNoProblems(checkExchangedPoints(floor));
   assertNoProblems(describeOutliers('error'));
-  assertNoProblems(checkExtent(floor));
+  assertNoProblems(checkGroundExtent(floor));
   assertNoProblems(checkOrientation(floor, calibration));
 
   const pointErrors = floor.isWorldFile ? [] : (getLeaveOneOutErrors(floor.controlPoints) ?? []);
+  const expectedError = getExpectedError(pointErrors);
   const coverageRatio = getCoverageRatio(floor.controlPoints, floor);
   const foldedPoints = findFoldedPoints(calibration, floor);
   return {
     ...floor,
     calibration,
     pointErrors,
-    expectedError: getExpectedError(pointErrors),
+    expectedError,
     outlierIndexes: outliers.map(({ index }) => index),
     coverageRatio,
     foldedPoints,
     warnings: [
       ...describeOutliers('warning'),
+      ...checkExpectedError(floor, expectedError),
       ...checkCoverage(floor, coverageRatio),
       ...checkFolds(floor, foldedPoints),
     ],

@@ -1,10 +1,12 @@
 /** Checks of a floor's control points and transform. Each `check…` function returns Problem[]. */
 import { isMirrored } from '../../geo/calibrationDiagnostics.js';
 import { getDistanceM } from '../../geo/distance.js';
+import { findExchangedPoints } from '../../geo/exchangedPoints.js';
 import { getCenterPosition } from '../../geo/localPlane.js';
-import { getDistancePx } from '../../geo/points.js';
+import { getDistancePx, getExtentPx } from '../../geo/points.js';
 import { findMinimum, getMedian, getSum } from '../../geo/statistics.js';
 import { formatDistance } from '../../utils/unitFormat.js';
+import { mergeLocations } from './problems.js';
 import {
   formatPercentage,
   formatPixels,
@@ -16,12 +18,19 @@ import {
 // Real illustrations that compress their outskirts reach about half of this.
 const MAX_DISTANCE_IN_DIAGONALS = 2.5;
 const MAX_RADIUS_M = 1_000_000;
+const MIN_EXTENT_PX = 2;
+const MAX_EXPECTED_ERROR_RATIO = 0.15;
 const MIN_COVERAGE_RATIO = 0.25;
+
+function formatCheckedAdvice(floorId, points) {
+  const pixels = points.map((point) => `[${formatPoint(point)}]`).join(', ');
+  return `add "checkedPoints": [${pixels}] to floor "${floorId}" in map.json`;
+}
 
 function formatOutlierAdvice(floorId, point) {
   return (
-    'Look for a mistyped digit, a wrong sign or two exchanged rows. If the point is correct, add ' +
-    `"checkedPoints": [[${formatPoint(point)}]] to floor "${floorId}" in map.json`
+    'Look for a mistyped digit, a wrong sign or two exchanged rows. If the point is correct, ' +
+    formatCheckedAdvice(floorId, [point])
   );
 }
 
@@ -33,7 +42,7 @@ export function checkPointsInImage(floor) {
       location: point.location,
       message:
         `pixel (${formatPoint(point)}) is outside the image (${formatSize(floor)}). ` +
-        'x and y are measured from the top-left corner, and y grows downward',
+        'Measure on this image file: x rightward and y downward from its top-left corner',
     }));
 }
 
@@ -62,7 +71,24 @@ export function checkDistantPositions({ id, controlPoints, widthPx, heightPx }) 
     }));
 }
 
-export function checkExtent({ controlPoints }) {
+export function checkExchangedPoints({ id, controlPoints }) {
+  const points = findExchangedPoints(controlPoints).map((index) => controlPoints[index]);
+  if (points.every((point) => point.isChecked)) return [];
+  const message =
+    'outliers: these two points agree with the others only if their positions are exchanged. ' +
+    `If both are correct, ${formatCheckedAdvice(id, points)}`;
+  return [{ location: mergeLocations(points.map(({ location }) => location)), message }];
+}
+
+export function checkPixelExtent({ controlPoints, controlPointsLocation }) {
+  if (getExtentPx(controlPoints) >= MIN_EXTENT_PX) return [];
+  const message =
+    `all control points are within ${MIN_EXTENT_PX} px of each other; x and y must be pixels, ` +
+    'not fractions of the image size or degrees';
+  return [{ location: controlPointsLocation, message }];
+}
+
+export function checkGroundExtent({ controlPoints }) {
   const center = getCenterPosition(controlPoints);
   const farthestPoint = findMinimum(controlPoints, (point) => -getDistanceM(center, point));
   const radiusM = getDistanceM(center, farthestPoint);
@@ -79,7 +105,17 @@ export function checkOrientation({ controlPoints, controlPointsLocation }, calib
   const message =
     'the control points describe a mirrored image. Either latitude and longitude are swapped ' +
     `(the map's centre would be at lat, lon = ${formatPosition(getCenterPosition(controlPoints))}), ` +
-    'or y is measured upward instead of down from the top edge, or a point is mistyped';
+    'or the minus sign for west or south is missing, or y is measured upward instead of down ' +
+    'from the top edge, or x and y are swapped, or points are mistyped or exchanged';
+  return [{ location: controlPointsLocation, message }];
+}
+
+export function checkExpectedError({ controlPoints, controlPointsLocation }, expectedError) {
+  const errorRatio = (expectedError?.errorPx ?? 0) / getExtentPx(controlPoints);
+  if (errorRatio <= MAX_EXPECTED_ERROR_RATIO) return [];
+  const message =
+    `the control points disagree: the expected error is ${formatPercentage(errorRatio)} of ` +
+    'their extent. Check each for a mistyped digit, and add more points';
   return [{ location: controlPointsLocation, message }];
 }
 

@@ -1,3 +1,4 @@
+import { exchangePixels } from '../../../testing/controlPoints.js';
 import {
   createControlPoint,
   createControlPointGrid,
@@ -5,6 +6,15 @@ import {
 } from '../../../testing/mapSources.js';
 import { calibrateFloor } from '../calibrateFloor.js';
 import { formatProblem } from '../problems.js';
+
+const SCATTERED_POINTS = [
+  createControlPoint(50, 40),
+  createControlPoint(110, 210),
+  createControlPoint(170, 105),
+  createControlPoint(230, 270),
+  createControlPoint(290, 170),
+  createControlPoint(350, 65),
+];
 
 /** Calibrates `points` as if point `index` were on line `index + 2` of points.csv. */
 function calibratePoints(points, overrides) {
@@ -59,6 +69,22 @@ describe('errors', () => {
     );
   });
 
+  test('names a minus sign that every longitude lacks as a cause of mirroring', () => {
+    const points = createControlPointGrid().map((point) => ({ ...point, lon: -point.lon }));
+
+    expect(() => calibratePoints(points)).toThrow('minus sign');
+  });
+
+  test('refuses pixels that are fractions of the image size', () => {
+    const points = createControlPointGrid().map((point) => ({
+      ...point,
+      x: point.x / IMAGE_SIZE.widthPx,
+      y: point.y / IMAGE_SIZE.heightPx,
+    }));
+
+    expect(() => calibratePoints(points)).toThrow('not fractions of the image size');
+  });
+
   test('refuses metres that are small enough to be degrees', () => {
     const points = [
       { x: 0, y: 300, lat: 0, lon: 0 },
@@ -89,10 +115,25 @@ describe('errors', () => {
     expect(() => calibratePoints([])).toThrow('points.csv: At least 3 control points are required');
   });
 
-  test.each([3, 12])('names line %i of two exchanged rows', (line) => {
+  test('names both lines of two exchanged rows', () => {
     const points = createGridWith({ 1: { x: 260, y: 280 }, 10: { x: 140, y: 20 } });
 
-    expect(() => calibratePoints(points)).toThrow(`points.csv, line ${line}: outlier`);
+    expect(() => calibratePoints(points)).toThrow('points.csv, lines 3 and 12: outliers');
+  });
+
+  test.each([5, 6])('names two exchanged rows among only %i points', (pointCount) => {
+    const points = exchangePixels(SCATTERED_POINTS.slice(0, pointCount), 1, 2);
+
+    expect(() => calibratePoints(points)).toThrow(/^points\.csv, lines 3 and 4: .*exchanged/);
+  });
+
+  test('accepts two seemingly exchanged rows that are marked as checked', () => {
+    const points = exchangePixels(SCATTERED_POINTS, 1, 2).map((point, index) => ({
+      ...point,
+      isChecked: [1, 2].includes(index),
+    }));
+
+    expect(calibratePoints(points).controlPoints).toHaveLength(6);
   });
 
   test('tells how to mark an outlier as checked', () => {
@@ -119,6 +160,12 @@ describe('warnings', () => {
     const points = createControlPointGrid().map(({ x, y }) => createControlPoint(x / 4, y / 4));
 
     expect(getWarnings(points)).toEqual([expect.stringContaining('cover only 5% of the image')]);
+  });
+
+  test('reports a mistake among 4 points, which are too few to name it', () => {
+    const points = SCATTERED_POINTS.slice(0, 4).with(2, { ...SCATTERED_POINTS[2], x: 320 });
+
+    expect(getWarnings(points)).toContainEqual(expect.stringContaining('control points disagree'));
   });
 
   test('reports a fold', () => {
