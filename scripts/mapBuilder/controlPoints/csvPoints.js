@@ -2,18 +2,41 @@ import { createBuildError, quoteText } from '../problems.js';
 import { parseDegrees, parseGroupedDecimal } from './numbers.js';
 import { parseNumberCell, parseTable } from './table.js';
 
+const POSITION_QUALIFIERS = ['gps', 'wgs84', 'decimal', 'deg', 'dd'];
+
+/** Lists each of the `names` with each of the `qualifiers` before it and after it. */
+function qualifyNames(names, qualifiers) {
+  return qualifiers.flatMap((word) => names.flatMap((name) => [word + name, name + word]));
+}
+
 function listPixelAliases(axis) {
-  const qualifiers = ['pixel', 'pixels', 'pix', 'px', 'image', 'img', 'source'];
-  return [...qualifiers.flatMap((word) => [word + axis, axis + word]), `p${axis}`, axis];
+  return [
+    ...qualifyNames([axis], ['pixel', 'pixels', 'pix', 'px', 'image', 'img', 'source']),
+    `p${axis}`,
+    axis,
+    ...qualifyNames([axis], ['coordinate', 'coord', 'position', 'pos']),
+  ];
+}
+
+function listPositionAliases(...names) {
+  return [...names, ...qualifyNames(names, POSITION_QUALIFIERS)];
 }
 
 const CSV_FORMAT = {
   columnAliases: {
     x: [...listPixelAliases('x'), 'col', 'column'],
     y: [...listPixelAliases('y'), 'row'],
-    lat: ['lat', 'latitude', 'gpslat', 'gpslatitude', 'latdeg'],
-    lon: ['lon', 'lng', 'long', 'longitude', 'gpslon', 'gpslng', 'gpslongitude', 'londeg'],
-    position: ['latlon', 'latlng', 'latlong', 'coordinates', 'coords', 'gps', 'position'],
+    lat: listPositionAliases('lat', 'latitude'),
+    lon: listPositionAliases('lon', 'lng', 'long', 'longitude'),
+    position: listPositionAliases(
+      'latlon',
+      'latlng',
+      'latlong',
+      'coordinates',
+      'coords',
+      'gps',
+      'position',
+    ),
     easting: ['easting', 'east', 'mapx'],
     northing: ['northing', 'north', 'mapy'],
     label: ['label', 'name', 'landmark', 'description'],
@@ -33,8 +56,9 @@ function hasColumns({ cells }, ...columns) {
 function expandPositionCell(row) {
   if (hasColumns(row, 'lat', 'lon') || hasColumns(row, 'easting', 'northing')) return row;
   const { cells, location } = row;
+  const positionText = cells.position.replace(/^\((.*)\)$/, '$1');
   const parts = [';', ', ', ',', ' ']
-    .map((separator) => cells.position.split(separator))
+    .map((separator) => positionText.split(separator))
     .find(({ length }) => length === 2);
   if (!parts?.every((part) => /[.,°]/.test(part))) {
     throw createBuildError(

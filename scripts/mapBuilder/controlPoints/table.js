@@ -1,4 +1,4 @@
-import { CsvError, parse } from 'csv-parse/sync';
+import { parse } from 'csv-parse/sync';
 import { findMinimum } from '../../../geo/statistics.js';
 import { createBuildError, formatList, quoteText } from '../problems.js';
 
@@ -13,10 +13,16 @@ const MAX_HEADER_LINE = 50;
 const MAX_LINE_COUNT = 10_000;
 // Neither a label such as "#1" nor a spreadsheet error such as "#N/A" starts a comment.
 const COMMENT_PATTERN = /^#(?!\d|[A-Z/0]{2,}[!?]?$)/;
+// Text that is copied from a web page can contain these invisible characters.
+const DIRECTION_MARK_PATTERN = /\p{Bidi_Control}/gu;
 
 /** Turns "Pixel_X (px)" into "pixelx". */
 function normalizeHeaderName(text) {
   return text.toLowerCase().replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z0-9]/g, '');
+}
+
+function hasUnpairedQuote(lineText) {
+  return lineText.split('"').length % 2 === 0;
 }
 
 function parseRecords(text, fileName, options) {
@@ -27,14 +33,16 @@ function parseRecords(text, fileName, options) {
       skip_empty_lines: true,
       ltrim: true,
       on_record: (values, { lines }) => ({
-        values: values.map((value) => value.trim()),
+        values: values.map((value) => value.replace(DIRECTION_MARK_PATTERN, '').trim()),
         location: { fileName, lines: [lines] },
       }),
       ...options,
     });
   } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    throw createBuildError({ fileName, lines: [error.lines] }, `invalid CSV: ${error.message}`);
+    // The relaxed options leave no other syntax error. csv-parse reports this one at the last line.
+    if (error.code !== 'CSV_QUOTE_NOT_CLOSED') throw error;
+    const line = text.split('\n').findLastIndex(hasUnpairedQuote) + 1;
+    throw createBuildError({ fileName, lines: [line] }, 'a double quote is not closed');
   }
 }
 
@@ -76,9 +84,20 @@ function assertValidHeader({ columns, columnIndexes, names, location }, required
   }
 }
 
-function isDataRecord({ values }, header) {
-  const isRepeatedHeader = values.map(normalizeHeaderName).join() === header.names.join();
-  return values.some(Boolean) && !isRepeatedHeader && !COMMENT_PATTERN.test(values[0]);
+function isComment({ values, location }, { columnIndexes }) {
+  if (!COMMENT_PATTERN.test(values[0])) return false;
+  if (columnIndexes.label === 0 && Object.values(columnIndexes).every((index) => values[index])) {
+    throw createBuildError(
+      location,
+      `${quoteText(values[0])} can be a label or start a comment; remove the "#" or the row`,
+    );
+  }
+  return true;
+}
+
+function isDataRecord(record, header) {
+  const isRepeatedHeader = record.values.map(normalizeHeaderName).join() === header.names.join();
+  return record.values.some(Boolean) && !isRepeatedHeader && !isComment(record, header);
 }
 
 function createRow({ values, location }, { names, columnIndexes, delimiter }) {
@@ -127,6 +146,12 @@ export function parseTable(text, fileName, { columnAliases, requiredColumnSets }
     .map((record) => createRow(record, header));
 }
 
+function describeInvalidNumber(text) {
+  if (text === '') return 'the value is missing';
+  const advice = text.includes('\uFFFD') ? '; save the file as UTF-8' : '';
+  return `${quoteText(text)} is not a valid number${advice}`;
+}
+
 /**
  * @param {Row} row
  * @param {string} column
@@ -136,8 +161,5 @@ export function parseNumberCell({ cells, location }, column, parseText) {
   const text = cells[column];
   const value = parseText(text);
   if (Number.isFinite(value)) return value;
-  throw createBuildError(
-    { ...location, field: `column ${column}` },
-    text === '' ? 'the value is missing' : `${quoteText(text)} is not a valid number`,
-  );
+  throw createBuildError({ ...location, field: `column ${column}` }, describeInvalidNumber(text));
 }

@@ -5,6 +5,7 @@ import { formatSize } from '../valueFormat.js';
 
 const MIN_VERTEX_COUNT = 3;
 const MAX_VERTEX_COUNT = 64;
+const MIN_AREA_SQUARE_PX = 1;
 
 function isSameVertex(vertexA, vertexB) {
   return vertexA[0] === vertexB[0] && vertexA[1] === vertexB[1];
@@ -28,7 +29,9 @@ function findPolygonDefect(polygon, imageSize) {
   if (isSelfIntersecting(polygon)) {
     return 'crosses itself; list the vertices in their order along the outline';
   }
-  return getPolygonArea(polygon) === 0 ? 'has no area: its vertices are collinear' : null;
+  return getPolygonArea(polygon) < MIN_AREA_SQUARE_PX
+    ? 'has no area: its vertices are collinear, or are GPS positions instead of pixels'
+    : null;
 }
 
 /**

@@ -15,15 +15,21 @@ function quoteShellArgument(text) {
   return /^[\w./-]+$/.test(text) ? text : `'${text.replaceAll("'", "'\\''")}'`;
 }
 
+/** The suffix keeps pdftoppm from overwriting a PNG beside the PDF, or a PDF that is named .png. */
+function getPageImageStem(pdfPath) {
+  const { dir, name } = path.parse(pdfPath);
+  return path.join(dir, `${name}-page1`);
+}
+
 async function assertNotPdf({ fileName, filePath }) {
   const stream = createReadStream(filePath, { end: PDF_SIGNATURE.length - 1 });
   if ((await readStreamText(stream)) !== PDF_SIGNATURE) return;
-  const { name } = path.parse(fileName);
-  const fileArguments = [fileName, name].map(quoteShellArgument).join(' ');
+  const fileArguments = [filePath, getPageImageStem(filePath)].map(quoteShellArgument).join(' ');
   throw createBuildError(
     { fileName },
-    `the file is a PDF. Convert it with Poppler, then set "image" to "${name}.png": ` +
-      `pdftoppm -png -singlefile -scale-to ${PDF_RENDER_SIDE_PX} ${fileArguments}`,
+    'the file is a PDF. Convert it with Poppler, then set "image" to ' +
+      `"${getPageImageStem(fileName)}.png": ` +
+      `pdftoppm -png -singlefile -cropbox -scale-to ${PDF_RENDER_SIDE_PX} ${fileArguments}`,
   );
 }
 

@@ -15,6 +15,10 @@ function unquoteNumber(value) {
   return typeof value === 'string' && QUOTED_NUMBER_PATTERN.test(value) ? Number(value) : value;
 }
 
+function quoteInteger(value) {
+  return Number.isInteger(value) ? String(value) : value;
+}
+
 /** An unknown field is an error, since it is usually a misspelled optional one. */
 function createRecordSchema(shape) {
   const unknownFieldMessage = `unknown field; the fields here are ${Object.keys(shape).join(', ')}`;
@@ -40,17 +44,22 @@ const textSchema = z
 
 function createNameSchema(maxLength) {
   const message = `is longer than ${maxLength} characters or 1,024 bytes`;
-  return textSchema.normalize().pipe(z.custom((text) => isValidName(text, maxLength), message));
+  return z
+    .preprocess(quoteInteger, textSchema.normalize())
+    .pipe(z.custom((text) => isValidName(text, maxLength), message));
 }
 
-const idSchema = z
-  .string()
-  .trim()
-  .regex(ID_PATTERN, {
-    error: ({ input }) =>
-      `${quoteText(input)} is not a valid id: use 1 to 64 ASCII letters, digits, "-" or "_", ` +
-      'starting with a letter or digit',
-  });
+const idSchema = z.preprocess(
+  quoteInteger,
+  z
+    .string()
+    .trim()
+    .regex(ID_PATTERN, {
+      error: ({ input }) =>
+        `${quoteText(input)} is not a valid id: use 1 to 64 ASCII letters, digits, "-" or "_", ` +
+        'starting with a letter or digit',
+    }),
+);
 
 export const numberSchema = z.preprocess(unquoteNumber, z.number());
 
@@ -82,10 +91,7 @@ const floorSchema = createRecordSchema({
     [textSchema, z.array(z.unknown())],
     'must be a file name or an array of { x, y, lat, lon }',
   ),
-  crs: createOptionalSchema(
-    z.union([textSchema, z.int().transform(String)], 'must be an EPSG code or a PROJ string'),
-    null,
-  ),
+  crs: createOptionalSchema(z.preprocess(quoteInteger, textSchema), null),
   checkedPoints: createOptionalSchema(z.array(pixelSchema).max(MAX_POINT_COUNT), []),
   areas: createOptionalSchema(
     z.array(areaSchema).max(MAX_AREAS_PER_FLOOR, `has more than ${MAX_AREAS_PER_FLOOR} areas`),

@@ -1,5 +1,6 @@
+import { statSync } from 'node:fs';
 import { readControlPoints } from '../controlPoints/readControlPoints.js';
-import { assertNoProblems } from '../problems.js';
+import { assertNoProblems, createBuildError } from '../problems.js';
 import { validateAreas } from './areas.js';
 import { readImageHeader } from './floorImage.js';
 import { parseJsonDocument, selectField, validateDocument } from './jsonDocument.js';
@@ -85,6 +86,12 @@ async function readFloor(floor, floorDocument, sourceDirectory) {
  * @returns {Promise<MapSource>}
  */
 export async function readMapSource(sourceDirectory) {
+  if (!statSync(sourceDirectory, { throwIfNoEntry: false })?.isDirectory()) {
+    throw createBuildError(
+      { fileName: sourceDirectory },
+      `no such directory; SOURCE_DIRECTORY must be the directory that contains ${MAP_FILE_NAME}`,
+    );
+  }
   const file = await findSourceFile(sourceDirectory, MAP_FILE_NAME, { fileName: sourceDirectory });
   const document = parseJsonDocument(await readTextFile(file, MAX_MAP_FILE_BYTES), MAP_FILE_NAME);
   const map = validateDocument(document, mapSchema);

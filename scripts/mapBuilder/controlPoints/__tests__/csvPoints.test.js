@@ -8,6 +8,10 @@ test.each([
   ['commas', 'x,y,lat,lon\n1200,80.5,51.5,-0.125'],
   ['another column order', 'lon,y,lat,x\n-0.125,80.5,51.5,1200'],
   ['other column names', 'Pixel_X,PIXEL Y,Latitude,lng\n1200,80.5,51.5,-0.125'],
+  ['spelled-out column names', 'X coordinate,Y coordinate,GPS coordinates\n1200,80.5,51.5 -0.125'],
+  ['a datum in the header', 'X pos,Y pos,Latitude WGS84,Long_DD\n1200,80.5,51.5,-0.125'],
+  ['an invisible direction mark', 'x,y,lat,lon\n1200,80.5,\u200e51.5 N\u200e,-0.125'],
+  ['a position in parentheses', 'x,y,Lat/Long\n1200,80.5,"(51.5, -0.125)"'],
   ['units in the header', 'x (px),y [px],Lat (°),Long. (°)\n1200,80.5,51.5,-0.125'],
   ['extra columns', 'id,x,y,note,lat,lon\n7,1200,80.5,"a, b",51.5,-0.125'],
   ['X and Y beside pixel columns', 'X,Y,pixel_x,pixel_y,lat,lon\n1,2,1200,80.5,51.5,-0.125'],
@@ -21,6 +25,7 @@ test.each([
   ['a title above the header', 'Points; "Fair", 2026\n\nx;y;lat;lon\n1200;80.5;51.5;-0.125'],
   ["Excel's separator line", 'sep=;\nx;y;lat;lon\n1200;80.5;51.5;-0.125'],
   ['a comment row', 'x,y,lat,lon\n# 1,2,3,4\n1200,80.5,51.5,-0.125'],
+  ['a comment below a label', 'name,x,y,lat,lon\n# North, east\nGate,1200,80.5,51.5,-0.125'],
   ['a repeated header', 'x,y,lat,lon\n1200,80.5,51.5,-0.125\nx,y,lat,lon'],
   ['thousands commas', 'x,y,lat,lon\n"1,200",80.5,51.5,-0.125'],
   ['thousands points', 'x;y;lat;lon\n1.200;80,5;51,5;-0,125'],
@@ -59,7 +64,10 @@ test.each([
   ['x,y,lat,lon\n#N/A,2,3,4', 'line 2, column x: "#N/A" is not a valid number'],
   ['x,y,lat,lon\n1,2,51,5,-0,125', 'line 2: the row has 6 values and the header 4'],
   ['x,y,position\n1,2,"51,5"', 'line 2, column position: "51,5" is not a latitude and longitude'],
-  ['x,y,lat,lon\n1,2,3,"4', 'line 2: invalid CSV'],
+  ['x,y,lat,lon\n1,2,3,"4\n5,6,7,8', 'line 2: a double quote is not closed'],
+  ['Title\n\nx,y,lat,lon\n\n1,2,3,4\n\n"5,6,7,8\n1,1,1,1', 'line 7: a double quote is not closed'],
+  ['x,y,lat,lon\n1,2,51.5\uFFFD N,4', 'save the file as UTF-8'],
+  ['name,x,y,lat,lon\n#A gate,1,2,3,4', 'line 2: "#A gate" can be a label or start a comment'],
 ])('refuses %j', (text, expectedMessage) => {
   expect(() => parsePoints(text)).toThrow(expectedMessage);
 });

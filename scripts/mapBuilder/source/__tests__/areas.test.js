@@ -36,6 +36,7 @@ test('removes the closing copy of the first vertex', () => {
 test.each([
   ['0,0 9,9 9,0 0,9', 'crosses itself'],
   ['0,0 5,5 9,9', 'has no area'],
+  ['51.5,2.5 51.501,2.5 51.5,2.501', 'are GPS positions instead of pixels'],
   ['0,0 900,0 9,9', 'has the vertex [900, 0] outside the image'],
 ])('refuses the polygon %s, which %s', (text, expectedMessage) => {
   expect(() => validatePolygon(parsePolygon(text))).toThrow(expectedMessage);
