@@ -6,11 +6,10 @@ use tokio_cron_scheduler::{Job, JobScheduler, JobSchedulerError};
 
 use crate::error::ApiResult;
 use crate::state::AppState;
-use crate::{auth, sharing, users};
+use crate::{auth, sharing};
 
 const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
-const EVERY_HOUR: &str = "0 30 * * * *";
 
 /// Needs a multi-thread runtime: `JobScheduler::add` never returns on a current-thread runtime.
 pub async fn start_scheduler(state: &Arc<AppState>) -> Result<JobScheduler, JobSchedulerError> {
@@ -18,7 +17,6 @@ pub async fn start_scheduler(state: &Arc<AppState>) -> Result<JobScheduler, JobS
     for job in [
         build_job("expiry", EVERY_SECOND, state, expire_share_sessions)?,
         build_job("purge", EVERY_MINUTE, state, purge_expired_data)?,
-        build_job("erasure", EVERY_HOUR, state, erase_deleted_accounts)?,
     ] {
         scheduler.add(job).await?;
     }
@@ -36,17 +34,6 @@ pub async fn purge_expired_data(state: Arc<AppState>) -> ApiResult<()> {
     state.recent_arrivals.purge_expired(state.clock.now());
     auth::sign_in::purge_expired_codes(&state).await?;
     auth::sessions::purge_expired_sessions(&state).await?;
-    state.database.truncate_write_ahead_log().await;
-    Ok(())
-}
-
-/// Rewrites the table of users. `secure_delete` overwrites a deleted row, but not the stale copy
-/// that SQLite occasionally leaves in a page's unused space when it moves a row to another page.
-pub async fn erase_deleted_accounts(state: Arc<AppState>) -> ApiResult<()> {
-    state
-        .database
-        .write(|connection| Ok(users::queries::rebuild_table(connection)?))
-        .await?;
     state.database.truncate_write_ahead_log().await;
     Ok(())
 }

@@ -64,11 +64,9 @@ pub fn update_push_token(
 /// Also deletes the user's auth sessions, and sets `set_by` to null on meeting points and maps.
 pub fn delete_user(connection: &mut SqliteConnection, user_id: UserId) -> QueryResult<()> {
     diesel::delete(users::table.find(user_id)).execute(connection)?;
-    Ok(())
-}
-
-/// `REINDEX` also rewrites the rows, because a `WITHOUT ROWID` table is its primary key's index.
-pub fn rebuild_table(connection: &mut SqliteConnection) -> QueryResult<()> {
+    // `secure_delete` overwrites the row, but not the stale copy that SQLite occasionally leaves in
+    // a page's unused space when it moves a row. `REINDEX` rewrites every page of this table,
+    // because a `WITHOUT ROWID` table is its primary key's index.
     diesel::sql_query("REINDEX users").execute(connection)?;
     Ok(())
 }

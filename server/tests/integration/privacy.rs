@@ -1,12 +1,10 @@
 use std::fs;
 use std::path::Path;
-use std::sync::Arc;
 use std::time::Duration;
 
 use diesel::{ExpressionMethods, QueryDsl, RunQueryDsl, SqliteConnection};
 use hereabouts_server::db::open_connection;
 use hereabouts_server::error::ApiResult;
-use hereabouts_server::jobs::erase_deleted_accounts;
 use hereabouts_server::schema::{auth_sessions, sign_in_codes, users};
 use rand::rngs::StdRng;
 use rand::{RngExt, SeedableRng};
@@ -181,17 +179,16 @@ fn insert_and_delete_users(connection: &mut SqliteConnection) -> ApiResult<()> {
 }
 
 #[tokio::test]
-async fn erasure_job_removes_the_copies_that_page_rebalancing_leaves() {
+async fn deletion_removes_the_copies_that_page_rebalancing_leaves() {
     let app = TestApp::start().await;
+    let user = app.create_user("Ana").await;
     app.state
         .database
         .write(insert_and_delete_users)
         .await
         .unwrap();
 
-    erase_deleted_accounts(Arc::clone(&app.state))
-        .await
-        .unwrap();
+    user.client.delete("/me").await.assert_status(204);
 
     let content = read_all_files(app.data_directory.path());
     assert!(contains_bytes(&content, "retained"));
