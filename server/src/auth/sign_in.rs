@@ -34,7 +34,6 @@ pub async fn send_code(
     acquire_sms_quota(state, &phone_key, client_network)?;
 
     let code = SignInCode::generate();
-    let code_hash = state.hasher.hash_code(phone_number, &code).await?;
     let outcome = state
         .sms_gateway
         .send_code(phone_number.as_digits(), code.as_str())
@@ -48,6 +47,8 @@ pub async fn send_code(
         return Err(ApiError::SmsUnavailable);
     }
 
+    // Hashed after sending, so that a queue of hashes cannot delay the report of a gateway failure.
+    let code_hash = state.hasher.hash_code(phone_number, &code).await?;
     let expires_at = state.clock.now() + CODE_LIFETIME;
     state
         .database
