@@ -14,7 +14,9 @@ const TEXTS_BY_PROBLEM = {
 export function LocationBanner({ style }) {
   const { system } = useServices().device;
   const problem = useStoreState('location', (state) => state.problem);
-  const openSettings = useAsyncAction(() => system.openSettings());
+  const openSettings = useAsyncAction(() =>
+    problem === 'servicesOff' ? system.openLocationSettings() : system.openSettings(),
+  );
   if (!problem) {
     return null;
   }

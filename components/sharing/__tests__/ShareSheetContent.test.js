@@ -137,6 +137,13 @@ describe('location problems', () => {
     expect(getSession()).toBeNull();
   });
 
+  test('the banner opens the location settings while location services are off', async () => {
+    device.location.setPermissions({ areServicesEnabled: false });
+    await pressButton('Share until 17:00');
+    await pressButton('Settings');
+    expect(device.system.getLocationSettingsOpenCount()).toBe(1);
+  });
+
   test('the banner opens the system settings', async () => {
     device.location.setPermissionResponse({ foreground: 'denied' });
     await pressButton('Share until 17:00');
