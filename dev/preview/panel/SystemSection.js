@@ -14,7 +14,7 @@ export function SystemSection({ device }) {
       () => ({
         sharedMessage: system.getSharedMessages().at(-1),
         clipboardText: system.getClipboardText(),
-        settingsOpenCount: system.getSettingsOpenCount(),
+        settingsOpenCount: system.getSettingsOpenCount() + system.getLocationSettingsOpenCount(),
       }),
       [system],
     ),
