@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
 import { colors } from '../styles/colors.js';
 import { durations } from '../styles/motion.js';
 import { radii, sizes, spacing } from '../styles/spacing.js';
@@ -17,6 +18,7 @@ const MIN_PULSE_OPACITY = 0.55;
 
 /** Placeholder cards with the geometry of a list of thumbnail cards that is loading. */
 export function SkeletonList({ accessibilityLabel, thumbnailSize, hasButton = false }) {
+  const hasButtonRow = useIsNarrowLayout() && hasButton;
   const isMotionReduced = useReducedMotion();
   const pulseOpacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: pulseOpacity.get() }));
@@ -36,7 +38,10 @@ export function SkeletonList({ accessibilityLabel, thumbnailSize, hasButton = fa
       style={[styles.list, pulseStyle]}
     >
       {ROW_OPACITIES.map((opacity) => (
-        <Card key={opacity} style={[styles.card, { opacity }]}>
+        <Card
+          key={opacity}
+          style={[styles.card, hasButtonRow && styles.cardWithButtonRow, { opacity }]}
+        >
           <View style={[styles.thumbnail, { width: thumbnailSize, height: thumbnailSize }]} />
           <View style={styles.textColumn}>
             <View style={[styles.bar, styles.titleBar]} />
@@ -52,6 +57,7 @@ export function SkeletonList({ accessibilityLabel, thumbnailSize, hasButton = fa
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  cardWithButtonRow: { paddingBottom: sizes.touchTarget + 2 * spacing.md },
   thumbnail: { borderRadius: radii.thumbnail, backgroundColor: colors.surfaceRaised },
   textColumn: { flex: 1, gap: spacing.md, paddingTop: spacing.xs },
   bar: { borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
