@@ -1,5 +1,5 @@
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
-import { fillField, openGroup, pressButton } from '../support/actions.js';
+import { fillField, openGroup, pressButton, submitInviteCode } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
 import { createGroup, UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './scenarios.js';
@@ -99,6 +99,19 @@ test('join group', async ({ openPhone }) => {
   await phone.setConditions({ isCameraAllowed: false });
   await pressButton(page, 'Scan QR');
   await captureScreen(phone, 'join-camera-denied');
+});
+
+test('joining a full group', async ({ addMember, openPhone }) => {
+  const creator = await addMember('Maya Demo');
+  const { inviteCode } = await creator.createGroup('Larkfield crew');
+  for (let memberNumber = 2; memberNumber <= 50; memberNumber += 1) {
+    const member = await addMember(`Member ${memberNumber}`);
+    await member.joinGroup(inviteCode);
+  }
+  const phone = await openPhone({ displayName: 'Alex Sample' });
+  await submitInviteCode(phone.page, inviteCode);
+  await expect(phone.page.getByText('Group is full')).toBeVisible();
+  await captureScreen(phone, 'join-group-full');
 });
 
 test('group settings of the creator', async ({ addMember, openPhone }) => {

@@ -27,6 +27,17 @@ test('phone number', async ({ openPhone }) => {
   await captureScreen(phone, 'sign-in-offline');
 });
 
+test('too many code requests', async ({ openPhone }) => {
+  const phone = await openPhone();
+  for (let requestCount = 0; requestCount < 5; requestCount += 1) {
+    await requestCode(phone);
+    await pressButton(phone.page, 'Change number');
+  }
+  await requestCode(phone);
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'sign-in-rate-limited');
+});
+
 test('country picker', async ({ openPhone }) => {
   const phone = await openPhone();
   await pressButton(phone.page, /^Country code/);
