@@ -23,7 +23,7 @@ const MAX_ARROW_COUNT = 4;
  * @param {(clusterA: Cluster, clusterB: Cluster) => boolean} shouldMerge
  * @returns {Cluster[]}
  */
-export function mergeClusters(clusters, shouldMerge) {
+function mergeClusters(clusters, shouldMerge) {
   const mergedClusters = [];
   for (const cluster of clusters) {
     const leader = mergedClusters.find((candidate) => shouldMerge(candidate, cluster));

@@ -111,8 +111,8 @@ export function layOutMarkers(items, viewport, region) {
   const topBarRect = { ...region.clearRect, top: -Infinity, bottom: region.clearRect.top };
   const placements = placeLabels(
     visibleClusters,
-    [...discRects, ...arrows.flatMap((arrow) => arrow.rects)],
-    [...ownDotRects, ...region.controlRects, topBarRect],
+    [topBarRect, ...discRects, ...arrows.flatMap((arrow) => arrow.rects)],
+    [...ownDotRects, ...region.controlRects],
   );
 
   return {

@@ -14,7 +14,7 @@ import { createDebouncer } from '../utils/debounce.js';
  * @property {(viewport: Viewport) => void} animateViewport A worklet.
  */
 
-const SNAPSHOT_TIMING = { delayMs: 120, maxDelayMs: 600 };
+const SNAPSHOT_TIMING = { delayMs: 120, maxDelayMs: 1000 };
 const MOVE_TIMING = { duration: durations.recenter, easing: Easing.out(Easing.cubic) };
 
 function useSnapshotStore(liveViewport, initialViewport, positionFeed) {

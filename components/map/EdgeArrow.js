@@ -107,12 +107,7 @@ function ArrowView({ floorView, content, side, hasLabel, ...pressableProps }) {
           </View>
         </View>
         {hasLabel && (
-          <MarkerLabel
-            isStacked
-            distance={distanceLabel}
-            otherCount={content.otherItemCount}
-            {...label}
-          />
+          <MarkerLabel distance={distanceLabel} otherCount={content.otherItemCount} {...label} />
         )}
       </Pressable>
     </Animated.View>
@@ -157,7 +152,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  orbit: { ...StyleSheet.absoluteFill, alignItems: 'center' },
+  // On Android, `borderRadius` creates the background without which a tap also reaches the map.
+  orbit: { ...StyleSheet.absoluteFill, alignItems: 'center', borderRadius: dialDiameter / 2 },
   // Slightly smaller than a marker's head, so that the two are told apart at a glance.
   head: { transform: [{ scale: 0.86 }] },
 });

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.background,
   },
-  list: { flexGrow: 0, borderRadius: sizes.touchTarget / 2 },
+  list: { borderRadius: sizes.touchTarget / 2 },
   button: {
     width: sizes.touchTarget,
     height: 56,

@@ -13,7 +13,7 @@ import { formatDistance } from '../../utils/unitFormat.js';
 
 const MAX_BAR_WIDTH = 80;
 // Extends the 20-point line of the attribution to a 44-point touch target.
-const ATTRIBUTION_HIT_SLOP = 12;
+const ATTRIBUTION_HIT_SLOP = { top: 20, bottom: 4 };
 
 function getUniformPixelsPerMeter(floor) {
   const calibration = getFloorCalibration(floor);

@@ -41,7 +41,9 @@ export function MarkerHead({ discs, hasFlag, isStale, overflowCount = 0, hasPoin
   return (
     <View style={[styles.head, isFlagOnly && styles.flagHead, { backgroundColor: ringColor }]}>
       {hasPointer && (
-        <View style={[styles.pointer, { backgroundColor: ringColor }]} testID="marker-pointer" />
+        <View style={styles.pointerFrame}>
+          <View style={[styles.pointer, { backgroundColor: ringColor }]} testID="marker-pointer" />
+        </View>
       )}
       {hasFlag && (
         <View style={[styles.disc, styles.flagDisc]}>
@@ -78,14 +80,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     borderRadius: markerSizes.meetingRadius + outlineWidth,
   },
-  pointer: {
+  // On one view, `scaleX` after `rotate` would be a shear, which Android does not draw.
+  pointerFrame: {
     position: 'absolute',
+    transform: [{ translateY: POINTER_CENTER_OFFSET }, { scaleX: 0.8 }],
+  },
+  pointer: {
     width: POINTER_SIDE,
     height: POINTER_SIDE,
     borderRightWidth: outlineWidth,
     borderBottomWidth: outlineWidth,
     borderColor: colors.surfaceLight,
-    transform: [{ translateY: POINTER_CENTER_OFFSET }, { scaleX: 0.8 }, { rotate: '45deg' }],
+    transform: [{ rotate: '45deg' }],
   },
   disc: { marginHorizontal: -discOverlap / 2, outlineStyle: 'solid', outlineWidth: 2 },
   overflowCount: {

@@ -40,7 +40,7 @@ function LabelText({ color, style, children }) {
  * name cannot reorder the numbers beside it, and only the title is ever truncated.
  *
  * @param {{ tone: keyof TONES, title: string, otherCount?: number, distance?: string, age?: string,
- *   note?: string, isStacked?: boolean }} props `isStacked` puts the age on a second line.
+ *   note?: string }} props A `distance` starts a second line, and the age follows it.
  */
 export const MarkerLabel = memo(function MarkerLabel({
   tone,
@@ -49,21 +49,24 @@ export const MarkerLabel = memo(function MarkerLabel({
   distance,
   age,
   note,
-  isStacked = false,
 }) {
   const { surface, titleColor, mutedColor, ageColor } = TONES[tone];
   const ageText = age && <LabelText color={ageColor}>{age}</LabelText>;
   return (
     <View style={[styles.label, surface]}>
-      <View style={styles.titleRow}>
+      <View style={styles.line}>
         <LabelText color={titleColor} style={tone === 'meeting' ? styles.place : styles.name}>
           {title}
         </LabelText>
         {otherCount > 0 && <LabelText color={titleColor}>+{otherCount}</LabelText>}
-        {distance && <LabelText color={mutedColor}>{distance}</LabelText>}
-        {!isStacked && ageText}
+        {!distance && ageText}
       </View>
-      {isStacked && ageText}
+      {distance && (
+        <View style={styles.line}>
+          <LabelText color={mutedColor}>{age ? `${distance} ·` : distance}</LabelText>
+          {ageText}
+        </View>
+      )}
       {note && <LabelText color={mutedColor}>{note}</LabelText>}
     </View>
   );
@@ -80,7 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: markerSizes.labelHeight / 2,
   },
-  titleRow: { maxWidth: '100%', flexDirection: 'row', gap: spacing.xs },
+  line: { maxWidth: '100%', flexDirection: 'row', gap: spacing.xs },
   text: { ...typography.caption, flexShrink: 0, lineHeight: 15 },
   name: { flexShrink: 1, maxWidth: markerSizes.labelNameMaxWidth },
   place: { flexShrink: 1, maxWidth: 2 * markerSizes.labelNameMaxWidth },

@@ -140,3 +140,9 @@ test("an arrow's label gives way to a marker under it", () => {
 
   expect(layOutMarkers(items, VIEWPORT, REGION).arrows[0].hasLabel).toBe(false);
 });
+
+test('a label is never placed under the top bar', () => {
+  const items = [createItem('a', 100, 160), createItem('own', 100, 170, { isOwn: true })];
+
+  expect(layOutMarkers(items, VIEWPORT, REGION).markers[0].labelPlacement).toBe('below');
+});

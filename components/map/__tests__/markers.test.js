@@ -73,7 +73,7 @@ test('a position beyond the margin is an edge arrow with distance and age', asyn
 
   await friend.moveTo(-60, 500);
 
-  expect(queryButton('Maya Demo, Off map, 560 m, now')).toHaveTextContent('MDMaya560 mnow');
+  expect(queryButton('Maya Demo, Off map, 560 m, now')).toHaveTextContent('MDMaya560 m ·now');
   expect(screen.queryByTestId(`marker-${friend.id}`, { includeHiddenElements: true })).toBeNull();
 });
 
