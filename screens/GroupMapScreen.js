@@ -77,6 +77,20 @@ function GroupMap({ group, navigation }) {
     meetingDraft.actions.dropPin(floor, point);
   }
 
+  const banners = (
+    <View style={styles.banners}>
+      <OfflineBanner />
+      {!isEditing && (
+        <>
+          <LocationBanner />
+          {hasMap && damagedMap === scene.venueMap && <DamagedMapBanner mapId={scene.mapId} />}
+          <MapUpdateBanner groupId={groupId} />
+          <InvitePrompt groupId={groupId} />
+        </>
+      )}
+    </View>
+  );
+
   return (
     <View style={styles.screen}>
       <View aria-hidden={overlay !== null} style={styles.screen}>
@@ -102,28 +116,23 @@ function GroupMap({ group, navigation }) {
             onOpenSettings={() => navigation.navigate('GroupSettings', { groupId })}
             onPressStatus={openShareSheet}
           />
-          <View style={styles.banners}>
-            <OfflineBanner />
-            {!isEditing && (
-              <>
-                <LocationBanner />
-                {hasMap && damagedMap === scene.venueMap && (
-                  <DamagedMapBanner mapId={scene.mapId} />
-                )}
-                <MapUpdateBanner groupId={groupId} />
-                <InvitePrompt groupId={groupId} />
-              </>
-            )}
-          </View>
-          <View onLayout={handleClearAreaLayout} style={styles.column} testID="map-clear-area">
-            {!hasMap && (
-              <MapPlaceholder
-                groupId={groupId}
-                mapId={scene.mapId}
-                onBrowseCatalog={browseCatalog}
+          {hasMap ? (
+            <>
+              {banners}
+              <View
+                onLayout={handleClearAreaLayout}
+                style={styles.column}
+                testID="map-clear-area"
               />
-            )}
-          </View>
+            </>
+          ) : (
+            <MapPlaceholder
+              banners={banners}
+              groupId={groupId}
+              mapId={scene.mapId}
+              onBrowseCatalog={browseCatalog}
+            />
+          )}
           {isEditing ? (
             <MeetingPointEditor
               draft={meetingDraft}
