@@ -116,23 +116,17 @@ function GroupMap({ group, navigation }) {
             onOpenSettings={() => navigation.navigate('GroupSettings', { groupId })}
             onPressStatus={openShareSheet}
           />
-          {hasMap ? (
-            <>
-              {banners}
-              <View
-                onLayout={handleClearAreaLayout}
-                style={styles.column}
-                testID="map-clear-area"
+          {hasMap && banners}
+          <View onLayout={handleClearAreaLayout} style={styles.column} testID="map-clear-area">
+            {!hasMap && (
+              <MapPlaceholder
+                banners={banners}
+                groupId={groupId}
+                mapId={scene.mapId}
+                onBrowseCatalog={browseCatalog}
               />
-            </>
-          ) : (
-            <MapPlaceholder
-              banners={banners}
-              groupId={groupId}
-              mapId={scene.mapId}
-              onBrowseCatalog={browseCatalog}
-            />
-          )}
+            )}
+          </View>
           {isEditing ? (
             <MeetingPointEditor
               draft={meetingDraft}
