@@ -22,8 +22,10 @@ use crate::error::{ApiError, ApiResult};
 
 pub const DATABASE_FILE_NAME: &str = "hereabouts.sqlite3";
 
-const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
+pub const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 const READER_COUNT: u32 = 4;
+/// Per connection. It can be small, because the operating system caches the file too.
+const PAGE_CACHE_KIB: u32 = 512;
 /// The longest wait for a file lock that another process holds.
 const BUSY_TIMEOUT: Duration = Duration::from_secs(3);
 /// The longest wait for a free connection. With `BUSY_TIMEOUT`, it is below the app's 15 s timeout.
@@ -166,7 +168,10 @@ fn create_and_migrate(data_directory: &Path) -> anyhow::Result<SqliteConnection>
     directory.lock()?;
     let mut connection = SqliteConnection::establish(&get_database_url(data_directory))?;
     set_pragmas(&mut connection)?;
+    // A migration that rebuilds a table drops the old one, which must not delete dependent rows.
+    connection.batch_execute("PRAGMA foreign_keys = OFF")?;
     run_migrations(&mut connection).map_err(|error| anyhow!(error))?;
+    connection.batch_execute("PRAGMA foreign_keys = ON")?;
     Ok(connection)
 }
 
@@ -189,6 +194,7 @@ fn get_database_url(data_directory: &Path) -> String {
 fn set_pragmas(connection: &mut SqliteConnection) -> QueryResult<()> {
     connection.batch_execute(&format!(
         "PRAGMA busy_timeout = {};
+         PRAGMA cache_size = -{PAGE_CACHE_KIB};
          PRAGMA journal_mode = WAL;
          PRAGMA synchronous = FULL;
          PRAGMA foreign_keys = ON;
@@ -203,39 +209,5 @@ struct PragmaCustomizer;
 impl CustomizeConnection<SqliteConnection, r2d2::Error> for PragmaCustomizer {
     fn on_acquire(&self, connection: &mut SqliteConnection) -> Result<(), r2d2::Error> {
         set_pragmas(connection).map_err(r2d2::Error::QueryError)
-    }
-}
-
-#[cfg(test)]
-mod tests {
-    use diesel::connection::SimpleConnection;
-    use diesel_migrations::MigrationHarness;
-
-    use super::{MIGRATIONS, open_connection};
-
-    #[test]
-    fn migrations_can_be_reverted_and_applied_again() {
-        let data_directory = tempfile::tempdir().unwrap();
-        let mut connection = open_connection(data_directory.path()).unwrap();
-
-        let reverted_count = connection.revert_all_migrations(MIGRATIONS).unwrap().len();
-        let applied_count = connection.run_pending_migrations(MIGRATIONS).unwrap().len();
-
-        assert_ne!(applied_count, 0);
-        assert_eq!(applied_count, reverted_count);
-    }
-
-    #[test]
-    fn database_of_a_later_version_is_refused() {
-        let data_directory = tempfile::tempdir().unwrap();
-        let statement = "INSERT INTO __diesel_schema_migrations (version) VALUES ('99990101')";
-        open_connection(data_directory.path())
-            .unwrap()
-            .batch_execute(statement)
-            .unwrap();
-
-        let error = open_connection(data_directory.path()).err().unwrap();
-
-        assert!(format!("{error:#}").contains("later version"));
     }
 }

@@ -9,6 +9,13 @@ diesel::table! {
 }
 
 diesel::table! {
+    free_slots (byte_count, slot_id) {
+        byte_count -> Integer,
+        slot_id -> Integer,
+    }
+}
+
+diesel::table! {
     group_maps (group_id) {
         group_id -> Text,
         map_id -> Text,
@@ -130,10 +137,18 @@ diesel::table! {
 diesel::table! {
     users (id) {
         id -> Text,
-        phone_hash -> Text,
-        display_name -> Nullable<Text>,
-        push_token -> Nullable<Text>,
+        phone_hash_prefix -> Text,
+        phone_hash_slot_id -> Integer,
+        display_name_slot_id -> Nullable<Integer>,
+        push_token_slot_id -> Nullable<Integer>,
         created_at -> BigInt,
+    }
+}
+
+diesel::table! {
+    value_slots (id) {
+        id -> Integer,
+        value -> Text,
     }
 }
 
@@ -150,6 +165,7 @@ diesel::joinable!(memberships -> users (user_id));
 
 diesel::allow_tables_to_appear_in_same_query!(
     auth_sessions,
+    free_slots,
     group_maps,
     groups,
     map_areas,
@@ -163,4 +179,5 @@ diesel::allow_tables_to_appear_in_same_query!(
     share_sessions,
     sign_in_codes,
     users,
+    value_slots,
 );

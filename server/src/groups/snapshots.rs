@@ -12,7 +12,9 @@ use crate::catalog;
 use crate::error::{ApiError, ApiResult};
 use crate::ids::{GroupId, UserId};
 use crate::meeting_points::models::MeetingPoint;
-use crate::schema::{group_maps, groups, meeting_points, memberships, share_sessions, users};
+use crate::schema::{
+    group_maps, groups, meeting_points, memberships, share_sessions, users, value_slots,
+};
 use crate::sharing::models::ShareSession;
 use crate::state::AppState;
 use crate::timestamp::Timestamp;
@@ -105,15 +107,17 @@ impl SnapshotLoader {
         let is_session_of_membership = share_sessions::group_id
             .eq(memberships::group_id)
             .and(share_sessions::user_id.eq(memberships::user_id));
+        // A user cannot join a group without a display name.
+        let is_display_name = users::display_name_slot_id.eq(value_slots::id.nullable());
         let rows: Vec<(Membership, String, Option<ShareSession>)> = memberships::table
             .inner_join(users::table)
+            .inner_join(value_slots::table.on(is_display_name))
             .left_join(share_sessions::table.on(is_session_of_membership))
             .filter(memberships::group_id.eq_any(group_ids))
             .order(memberships::joined_at)
-            // A user cannot join a group without a display name.
             .select((
                 Membership::as_select(),
-                users::display_name.assume_not_null(),
+                value_slots::value,
                 Option::<ShareSession>::as_select(),
             ))
             .load(connection)?;

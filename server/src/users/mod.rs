@@ -4,5 +4,6 @@ mod account;
 pub mod models;
 pub mod queries;
 mod routes;
+mod slots;
 
 pub use routes::register_routes;

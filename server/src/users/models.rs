@@ -1,15 +1,14 @@
-use diesel::{Queryable, Selectable};
+use diesel::Queryable;
 use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 
 use crate::ids::UserId;
-use crate::schema::users;
 use crate::text::{NameError, parse_name};
 use crate::timestamp::Timestamp;
 
 const MAX_PUSH_TOKEN_BYTES: usize = 4096;
 
-#[derive(Queryable, Selectable, Serialize, ToSchema)]
+#[derive(Queryable, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct User {
     pub id: UserId,

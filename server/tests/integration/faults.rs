@@ -14,7 +14,8 @@ use crate::support::{ProcessOptions, ServerProcess, TestApp, wait_until};
 
 /// SQLite reports a page limit with the same error as a full disk.
 async fn set_max_page_count(app: &TestApp, page_count: u32) {
-    let statement = format!("PRAGMA max_page_count = {page_count}");
+    // `VACUUM` removes the free pages, which a write could use without growing the file.
+    let statement = format!("VACUUM; PRAGMA max_page_count = {page_count}");
     app.state
         .database
         .run_on_writer(move |connection| Ok(connection.batch_execute(&statement)?))

@@ -15,6 +15,7 @@ mod invite_page;
 mod joining;
 mod leaving;
 mod meeting_points;
+mod migrations;
 mod positions;
 mod privacy;
 mod random_input;
