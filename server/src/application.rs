@@ -25,10 +25,11 @@ const LOCK_FILE_NAME: &str = "serve.lock";
 
 /// Builds the runtime of the relay and the jobs. Actix starts its own worker threads.
 ///
-/// One worker relays a position with less CPU time than several, which wake each other.
+/// One worker is saturated by 15,000 members in groups of 50. Each further worker adds CPU time
+/// per position, because workers wake each other.
 pub fn build_runtime() -> io::Result<Runtime> {
     Builder::new_multi_thread()
-        .worker_threads(1)
+        .worker_threads(2)
         .enable_all()
         .build()
 }

@@ -1,4 +1,4 @@
-//! The Socket.IO relay. It runs on one async worker thread, so nothing in it may block.
+//! The Socket.IO relay. It runs on two async worker threads, so nothing in it may block.
 
 mod bounded_stream;
 mod connection;
