@@ -10,7 +10,7 @@ import { spawnExpo, waitForPreview } from './stack/expo.js';
 import { startStack } from './stack/index.js';
 import { buildSampleMapPackages } from './stack/mapPackages.js';
 import { DEV_DIRECTORY } from './stack/paths.js';
-import { stopProcess } from './stack/processes.js';
+import { handleTerminationSignals, stopProcess } from './stack/processes.js';
 import { buildServerBinary } from './stack/serverBinary.js';
 
 const OPTIONS = {
@@ -19,8 +19,11 @@ const OPTIONS = {
 };
 
 const stopFunctions = [];
+let isStopping = false;
 
 async function stopAll(exitCode) {
+  if (isStopping) return;
+  isStopping = true;
   for (const stop of stopFunctions.toReversed()) {
     await stop();
   }
@@ -89,9 +92,7 @@ async function startDevelopmentStack() {
   printInstructions({ previewUrl, serverUrl: stack.url, group });
 }
 
-for (const signal of ['SIGHUP', 'SIGINT', 'SIGTERM']) {
-  process.on(signal, () => stopAll(0));
-}
+handleTerminationSignals(() => stopAll(0));
 
 try {
   await startDevelopmentStack();

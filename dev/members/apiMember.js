@@ -46,7 +46,6 @@ export function createApiMember(serverUrl, token) {
     token,
     socket,
     sendRequest,
-    emitEvent,
     listGroups: () => sendRequest('GET', '/groups'),
     getGroup: (groupId) => sendRequest('GET', `/groups/${groupId}`),
     createGroup: (name) => sendRequest('POST', '/groups', { name }),

@@ -50,7 +50,7 @@ async function restoreGroup(members, groupId) {
 }
 
 /**
- * Brings the sample group into existence through the real API, and starts its simulated members.
+ * Creates or restores the sample group through the real API, and starts its simulated members.
  * The file `statePath` keeps the tokens and the group's id for the next start.
  */
 export async function startSampleGroup(stack, statePath) {

@@ -56,5 +56,5 @@ export async function startStack({
     await stop();
     throw error;
   }
-  return { url: `http://127.0.0.1:${port}`, port, server, smsInbox, stop };
+  return { url: `http://127.0.0.1:${port}`, server, smsInbox, stop };
 }

@@ -2,15 +2,15 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { CACHE_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
+import { BUILDER_PATH, CACHE_DIRECTORY, DEV_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
 import { runCommand } from './processes.js';
 
 const SAMPLE_MAPS_DIRECTORY = path.join(DEV_DIRECTORY, 'maps');
-const BUILDER_PATH = path.join(ROOT_DIRECTORY, 'scripts', 'buildMap.js');
 const BUILD_INPUT_DIRECTORIES = [
   SAMPLE_MAPS_DIRECTORY,
   path.join(ROOT_DIRECTORY, 'scripts'),
   path.join(ROOT_DIRECTORY, 'geo'),
+  path.join(ROOT_DIRECTORY, 'utils'),
 ];
 
 function isBuildInput(entry) {
@@ -22,7 +22,7 @@ async function hashDirectories(directories) {
   for (const directory of directories) {
     const entries = await readdir(directory, { recursive: true, withFileTypes: true });
     for (const entry of entries.filter(isBuildInput)) {
-      hash.update(await readFile(path.join(entry.parentPath, entry.name)));
+      hash.update(entry.name).update(await readFile(path.join(entry.parentPath, entry.name)));
     }
   }
   return hash.digest('hex');

@@ -4,11 +4,22 @@ import express from 'express';
 import { createProxyServer } from 'httpxy';
 
 // The preview has another origin than the server. A phone app has none, so production needs no CORS.
-const CORS_OPTIONS = { exposedHeaders: ['Date', 'Retry-After'], maxAge: 600 };
+const CORS_OPTIONS = {
+  origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+  exposedHeaders: ['Date', 'Retry-After'],
+  maxAge: 600,
+};
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1'];
+
+/** The Host check refuses a web page whose own domain name resolves to the loopback address. */
+function requireLoopbackClient(request, response, next) {
+  const hosts = [request.socket.remoteAddress, request.hostname];
+  return hosts.every((host) => LOOPBACK_HOSTS.includes(host)) ? next() : response.sendStatus(403);
+}
 
 /**
- * Does Caddy's job: /socket.io goes to the relay, and the rest to the API. It also serves
- * `controlRouter` under /dev and, if given, the files in `staticDirectory`.
+ * A reverse proxy like production's: /socket.io goes to the relay, and the rest to the API. It also serves
+ * `controlRouter` under /dev, to this computer only, and, if given, the files in `staticDirectory`.
  */
 export async function startProxy({ host, port, apiUrl, relayUrl, controlRouter, staticDirectory }) {
   // A pooled connection can be closed by the server just as a request is sent on it.
@@ -20,7 +31,7 @@ export async function startProxy({ host, port, apiUrl, relayUrl, controlRouter, 
 
   const app = express();
   app.use(cors(CORS_OPTIONS));
-  app.use('/dev', controlRouter);
+  app.use('/dev', requireLoopbackClient, controlRouter);
   if (staticDirectory) {
     app.use(express.static(staticDirectory));
   }

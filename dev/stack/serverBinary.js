@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import which from 'which';
 import { ROOT_DIRECTORY } from './paths.js';
-import { runCommand } from './processes.js';
+import { runCommand, trackProcess } from './processes.js';
 
 const BINARY_NAME = 'hereabouts-server';
 const MANIFEST_ARGS = ['--manifest-path', path.join(ROOT_DIRECTORY, 'server', 'Cargo.toml')];
@@ -27,7 +27,10 @@ export async function buildServerBinary({ isRelease = false } = {}) {
     BINARY_NAME,
     ...MANIFEST_ARGS,
   ];
-  const [exitCode] = await once(spawn('cargo', buildArgs, { stdio: 'inherit' }), 'exit');
+  const [exitCode] = await once(
+    trackProcess(spawn('cargo', buildArgs, { stdio: 'inherit' })),
+    'exit',
+  );
   if (exitCode !== 0) {
     throw new Error(`cargo build exited with code ${exitCode}`);
   }

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import getPort from 'get-port';
-import { runCommand, stopProcess } from './processes.js';
+import { runCommand, stopProcess, trackProcess } from './processes.js';
 import { waitForUrl } from './waitForUrl.js';
 
 // These secrets are public, so they protect nothing. A deployment generates its own.
@@ -39,6 +40,7 @@ export async function createServerProcess({ binaryPath, dataDirectory, publicUrl
         env: { ...process.env, ...environment },
         stdio: ['ignore', 'inherit', 'inherit'],
       });
+      await once(trackProcess(childProcess), 'spawn');
       await waitForUrl(`http://${httpAddress}/health`, childProcess);
     },
     async stop(signal) {

@@ -2,10 +2,11 @@ import { setTimeout } from 'node:timers/promises';
 import { isProcessRunning } from './processes.js';
 
 const POLL_INTERVAL_MS = 25;
+const TIMEOUT_MS = 120_000;
 
-async function isUrlAvailable(url) {
+async function isUrlAvailable(url, signal) {
   try {
-    const response = await fetch(url);
+    const response = await fetch(url, { signal });
     await response.arrayBuffer();
     return response.ok;
   } catch {
@@ -13,9 +14,13 @@ async function isUrlAvailable(url) {
   }
 }
 
-/** Resolves when `childProcess` serves `url`, and rejects if it exits first. */
+/** Resolves when `childProcess` serves `url`, and rejects if it exits or times out first. */
 export async function waitForUrl(url, childProcess) {
-  while (!(await isUrlAvailable(url))) {
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  while (!(await isUrlAvailable(url, signal))) {
+    if (signal.aborted) {
+      throw new Error(`${url} was not available within ${TIMEOUT_MS} ms`);
+    }
     if (!isProcessRunning(childProcess)) {
       throw new Error(`"${childProcess.spawnargs.join(' ')}" exited before it served ${url}`);
     }
