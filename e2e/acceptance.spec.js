@@ -17,7 +17,7 @@ import { OPEN_AIR_MAP_DIRECTORY } from './support/paths.js';
 import { expect, test } from './support/phonePair.js';
 import { createTouchscreen } from './support/touch.js';
 
-const OVER_ONE_MINUTE = { timeout: 75_000 };
+const MINUTE_TIMEOUT_OPTIONS = { timeout: 75_000 };
 
 test('1. a correct code leads to the name prompt, then to the empty group list', async ({
   openPhone,
@@ -81,7 +81,7 @@ test('5. a 1 h share counts down, and the other phone labels the marker "now"', 
 
   await pressButton(noor.page, 'Back');
 
-  await expect(getButton(noor.page, /^Ski,/)).toContainText('0:59 left', OVER_ONE_MINUTE);
+  await expect(getButton(noor.page, /^Ski,/)).toContainText('0:59 left', MINUTE_TIMEOUT_OPTIONS);
 });
 
 test('6. when the timer ends, sending stops and both phones say so', async ({
@@ -90,7 +90,7 @@ test('6. when the timer ends, sending stops and both phones say so', async ({
   test.slow();
   const { alex, noor, venueMap } = await openSharingPair({ optionLabel: '1 min' });
 
-  await expect(noor.page.getByText('Sharing with Ski ended')).toBeVisible(OVER_ONE_MINUTE);
+  await expect(noor.page.getByText('Sharing with Ski ended')).toBeVisible(MINUTE_TIMEOUT_OPTIONS);
   await expect(getMarker(alex.page, 'Noor Sample')).toContainText('Not sharing');
 
   const publishCount = noor.listRelayEvents('publish').length;

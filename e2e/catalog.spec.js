@@ -1,16 +1,7 @@
-import { cp, readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { getMarker, getMemberRow, openGroup, pressButton } from './support/actions.js';
+import { writeRevisedSource } from './support/mapSources.js';
 import { OPEN_AIR_MAP_DIRECTORY } from './support/paths.js';
 import { expect, test } from './support/phonePair.js';
-
-async function writeRenamedMap(outputDirectory, name) {
-  const manifestPath = path.join(outputDirectory, 'map.json');
-  await cp(OPEN_AIR_MAP_DIRECTORY, outputDirectory, { recursive: true });
-  const manifest = JSON.parse(await readFile(manifestPath, 'utf8'));
-  await writeFile(manifestPath, JSON.stringify({ ...manifest, name }));
-  return outputDirectory;
-}
 
 test('a new map version installs by itself, and hides a pin of the old one', async ({
   openPhonePair,
@@ -24,7 +15,9 @@ test('a new map version installs by itself, and hides a pin of the old one', asy
   await pressButton(noor.page, 'Save');
   await expect(getMarker(alex.page, 'Meeting point')).toBeVisible();
 
-  await publishMap(await writeRenamedMap(path.join(temporaryDirectory, 'update'), 'Open Air 2'));
+  await publishMap(
+    await writeRevisedSource(OPEN_AIR_MAP_DIRECTORY, temporaryDirectory, { name: 'Open Air 2' }),
+  );
   await alex.launchApp();
   await openGroup(alex.page, group);
 

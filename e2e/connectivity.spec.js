@@ -9,7 +9,7 @@ import {
 import { expect, test } from './support/phonePair.js';
 
 // Longer than the reconnection backoff plus the sending interval.
-const RECONNECTION = { timeout: 45_000 };
+const RECONNECTION_TIMEOUT_OPTIONS = { timeout: 45_000 };
 
 test('started offline, the app shows its group, map, meeting point and own position', async ({
   openPhonePair,
@@ -60,7 +60,7 @@ test('a share continues after the server is killed and restarted', async ({
   await stack.server.start();
 
   await expect(getButton(alex.page, new RegExp(`^Noor Sample, ${nextArea.name}`))).toBeVisible(
-    RECONNECTION,
+    RECONNECTION_TIMEOUT_OPTIONS,
   );
   await expect(getOfflineBanner(alex.page)).toBeHidden();
 });
@@ -75,7 +75,7 @@ test('silently lost traffic shows the offline banner, until the network recovers
   await expect(getOfflineBanner(alex.page)).toBeVisible({ timeout: 90_000 });
 
   await alex.setNetwork('wifi');
-  await expect(getOfflineBanner(alex.page)).toBeHidden(RECONNECTION);
+  await expect(getOfflineBanner(alex.page)).toBeHidden(RECONNECTION_TIMEOUT_OPTIONS);
 });
 
 test('a Stop made offline survives a restart, and reaches the group later', async ({

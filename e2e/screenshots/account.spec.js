@@ -1,7 +1,7 @@
 import { fillField, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import { UNUSUAL_DISPLAY_NAMES } from './scenarios.js';
+import { UNUSUAL_DISPLAY_NAMES } from './unusualNames.js';
 
 test('account', async ({ openPhone }) => {
   const phone = await openPhone({ displayName: 'Alex Sample' });
@@ -25,9 +25,10 @@ test('account', async ({ openPhone }) => {
   await captureScreen(phone, 'account-delete');
 });
 
-test('crash screen', async ({ openPhone }) => {
+test('crash screen', async ({ appErrors, openPhone }) => {
   const phone = await openPhone({ displayName: 'Alex Sample' });
   await phone.callService('stores.notices.setState', { notices: [{ id: '1', kind: 'invalid' }] });
   await expect(phone.page.getByRole('button', { name: 'Restart' })).toBeVisible();
   await captureScreen(phone, 'crash');
+  expect(appErrors.splice(0)).toEqual([expect.stringContaining('Rendering failed')]);
 });

@@ -1,25 +1,14 @@
-import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEV_DIRECTORY } from '../../dev/stack/paths.js';
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
-import { openGroup, pressButton } from '../support/actions.js';
+import { createGroup, openGroup, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
+import { writeRevisedSource } from '../support/mapSources.js';
 import { captureScreen } from './capture.js';
-import { createGroup } from './scenarios.js';
 
 /** Leaves the requests for one tile unanswered, so that a download stays partly complete. */
 function stallDownload(page) {
   return page.route('**/tiles/0/9_12.webp', () => {});
-}
-
-/** Copies a sample map with one change, because an identical package keeps its version. */
-async function createRevisedSource(mapId, parentDirectory) {
-  const sourceDirectory = path.join(parentDirectory, mapId);
-  const manifestPath = path.join(sourceDirectory, 'map.json');
-  await cp(path.join(DEV_DIRECTORY, 'maps', mapId), sourceDirectory, { recursive: true });
-  const manifest = JSON.parse(await readFile(manifestPath, 'utf8'));
-  await writeFile(manifestPath, JSON.stringify({ ...manifest, attribution: 'Second edition' }));
-  return sourceDirectory;
 }
 
 test('catalog', async ({ openPhone }) => {
@@ -95,7 +84,9 @@ test('map suggestion and chooser', async ({ addMember, openPhone, stack }) => {
 test('map update', async ({ addMember, openPhone, publishMap, temporaryDirectory }) => {
   const phone = await openPhone({ displayName: 'Alex Sample', network: 'cellular' });
   await phone.callService('maps.installMap', 'larkhorn');
-  await publishMap(await createRevisedSource('larkhorn', temporaryDirectory));
+  const sourceDirectory = path.join(DEV_DIRECTORY, 'maps', 'larkhorn');
+  const changes = { attribution: 'Second edition' };
+  await publishMap(await writeRevisedSource(sourceDirectory, temporaryDirectory, changes));
   const friends = [await addMember('Maya Demo')];
   const group = await createGroup(phone, { name: 'Ski week', mapId: 'larkhorn', friends });
   await openGroup(phone.page, group);

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../utils/timeUnits.js';
 import { getOfflineBanner, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/mapGroup.js';
 import { captureScreen } from './capture.js';
-import { UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './scenarios.js';
+import { UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './unusualNames.js';
 
 const CROSSROADS = { x: 2843, y: 3035 };
 const OWN_POINT = { x: 2680, y: 3496, accuracyM: 30 };

@@ -1,8 +1,14 @@
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
-import { fillField, openGroup, pressButton, submitInviteCode } from '../support/actions.js';
+import {
+  createGroup,
+  fillField,
+  openGroup,
+  pressButton,
+  submitInviteCode,
+} from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import { createGroup, UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './scenarios.js';
+import { UNUSUAL_DISPLAY_NAMES, UNUSUAL_GROUP_NAMES } from './unusualNames.js';
 
 const FRIEND_NAMES = ['Maya Demo', 'Ben Example', 'Cleo Test', 'Noor Sample', 'Theo Demo'];
 
@@ -149,8 +155,7 @@ test('group settings of a member', async ({ addMember, openPhone }) => {
   await pressButton(phone.page, 'Copy code');
   await captureScreen(phone, 'settings-member');
 
-  const { user } = await phone.getStoreState('session');
-  await creator.sendRequest('DELETE', `/groups/${group.id}/members/${user.id}`);
+  await creator.sendRequest('DELETE', `/groups/${group.id}/members/${await phone.getUserId()}`);
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await captureScreen(phone, 'groups-removed-notice');
 });

@@ -1,8 +1,8 @@
 import { getAreaPosition, loadVenueMap } from '../../dev/venueMaps.js';
-import { openGroup, pressButton } from '../support/actions.js';
+import { createGroup, openGroup, pressButton } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import { createGroup, UNUSUAL_GROUP_NAMES } from './scenarios.js';
+import { UNUSUAL_GROUP_NAMES } from './unusualNames.js';
 
 test('share sheet', async ({ addMember, openPhone, stack }) => {
   const venueMap = await loadVenueMap(stack.url, 'larkfield');

@@ -1,12 +1,7 @@
-import { fillField, pressButton } from '../support/actions.js';
+import { fillField, pressButton, requestCode } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 import { captureScreen } from './capture.js';
-import { UNUSUAL_DISPLAY_NAMES } from './scenarios.js';
-
-async function requestCode({ page, phoneNumber }) {
-  await fillField(page, 'Phone number', phoneNumber);
-  await pressButton(page, 'Send code');
-}
+import { UNUSUAL_DISPLAY_NAMES } from './unusualNames.js';
 
 test('phone number', async ({ openPhone }) => {
   const phone = await openPhone();

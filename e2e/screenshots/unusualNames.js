@@ -11,16 +11,3 @@ export const UNUSUAL_GROUP_NAMES = {
   arabic: 'رحلة العائلة إلى المدينة القديمة',
   emoji: '🎪🎶 Tent people 🏕️',
 };
-
-/** Creates a group as the user of `phone`, and lets the API members `friends` join it. */
-export async function createGroup(phone, { name, mapId, friends = [] }) {
-  const group = await phone.callService('groups.createGroup', name);
-  if (mapId) {
-    await phone.callService('groups.setGroupMap', group.id, mapId);
-  }
-  for (const friend of friends) {
-    await friend.joinGroup(group.inviteCode);
-  }
-  await phone.callService('groups.loadGroups');
-  return group;
-}

@@ -32,9 +32,13 @@ export function getOfflineBanner(page) {
   return page.getByRole('alert').filter({ hasText: 'Offline – positions may be old' });
 }
 
-export async function verifyPhoneNumber({ page, phoneNumber }, smsInbox) {
+export async function requestCode({ page, phoneNumber }) {
   await fillField(page, 'Phone number', phoneNumber);
   await pressButton(page, 'Send code');
+}
+
+export async function verifyPhoneNumber({ page, phoneNumber }, smsInbox) {
+  await requestCode({ page, phoneNumber });
   await expect(page.getByRole('heading', { name: 'Enter your code' })).toBeVisible();
   await fillField(page, 'Verification code', smsInbox.getLatestCode(phoneNumber));
 }
@@ -72,4 +76,17 @@ export async function submitShareOption(page, optionLabel) {
   await pressButton(page, 'Share');
   await page.getByRole('radio', { name: `${optionLabel},` }).click();
   await pressButton(page, /^Share until/);
+}
+
+/** Creates a group as the user of `phone`, and lets the API members `friends` join it. */
+export async function createGroup(phone, { name, mapId, friends = [] }) {
+  const group = await phone.callService('groups.createGroup', name);
+  if (mapId) {
+    await phone.callService('groups.setGroupMap', group.id, mapId);
+  }
+  for (const friend of friends) {
+    await friend.joinGroup(group.inviteCode);
+  }
+  await phone.callService('groups.loadGroups');
+  return group;
 }

@@ -5,16 +5,24 @@ import { test as baseTest, expect } from '@playwright/test';
 import { signInApiMember } from '../../dev/members/apiMember.js';
 import { startStack } from '../../dev/stack/index.js';
 import { buildMapPackage } from '../../dev/stack/mapPackages.js';
+import { createPhoneNumber } from '../../testing/phoneNumbers.js';
 import { createPhone } from './phone.js';
 
 export { expect };
 
 let phoneNumberCount = 0;
 
-/** Returns the next of the 1,000 UK mobile numbers that are reserved for fiction. */
-function createPhoneNumber() {
+function takePhoneNumber() {
   phoneNumberCount += 1;
-  return `+${447700900000 + (phoneNumberCount % 1000)}`;
+  return createPhoneNumber(phoneNumberCount);
+}
+
+/** Appends to `errors` each uncaught error of `page`, and each that the error boundary catches. */
+function recordAppErrors(page, errors) {
+  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('console', (message) => {
+    if (message.text().includes('Rendering failed')) errors.push(message.text());
+  });
 }
 
 export const test = baseTest.extend({
@@ -23,6 +31,19 @@ export const test = baseTest.extend({
     const directory = await mkdtemp(path.join(tmpdir(), 'hereabouts-test-'));
     await provide(directory);
     await rm(directory, { recursive: true, force: true });
+  },
+
+  /** The errors of the test's pages. Any that remains at the end fails the test. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  async appErrors({}, provide) {
+    const errors = [];
+    await provide(errors);
+    expect(errors).toEqual([]);
+  },
+
+  async page({ appErrors, page }, provide) {
+    recordAppErrors(page, appErrors);
+    await provide(page);
   },
 
   /** The test's own server, with an empty database and the sample maps in its catalog. */
@@ -54,7 +75,7 @@ export const test = baseTest.extend({
     await provide(async (displayName) => {
       const member = await signInApiMember(stack, {
         displayName,
-        phoneNumber: createPhoneNumber(),
+        phoneNumber: takePhoneNumber(),
       });
       members.push(member);
       return member;
@@ -64,16 +85,15 @@ export const test = baseTest.extend({
 
   /**
    * Launches a fresh install in its own browser context: signed in if `displayName` is given, and
-   * without a GPS signal unless `position` is. An uncaught error in the app fails the test.
+   * without a GPS signal unless `position` is.
    */
-  async openPhone({ browser, stack }, provide) {
+  async openPhone({ appErrors, browser, stack }, provide) {
     const contexts = [];
-    const uncaughtErrors = [];
 
     await provide(async (options = {}) => {
       const {
         displayName,
-        phoneNumber = createPhoneNumber(),
+        phoneNumber = takePhoneNumber(),
         permissions,
         clockOffsetMs,
         ...conditions
@@ -81,7 +101,7 @@ export const test = baseTest.extend({
       const context = await browser.newContext();
       const phoneId = contexts.push(context);
       const page = await context.newPage();
-      page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+      recordAppErrors(page, appErrors);
       if (clockOffsetMs) {
         await page.clock.setSystemTime(Date.now() + clockOffsetMs);
       }
@@ -99,6 +119,5 @@ export const test = baseTest.extend({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(uncaughtErrors).toEqual([]);
   },
 });

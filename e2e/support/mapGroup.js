@@ -1,9 +1,10 @@
 import { getPointPosition, loadVenueMap } from '../../dev/venueMaps.js';
-import { createGroup } from '../screenshots/scenarios.js';
-import { openGroup } from './actions.js';
+import { createGroup, openGroup } from './actions.js';
 import { test as baseTest, expect } from './fixtures.js';
 
 export { expect };
+
+const DEFAULT_ACCURACY_M = 10;
 
 /**
  * @typedef {object} FriendOptions
@@ -28,7 +29,7 @@ export const test = baseTest.extend({
           position: {
             ...getPointPosition(venueMap, ownPoint),
             floorLevel: null,
-            accuracyM: ownPoint.accuracyM,
+            accuracyM: ownPoint.accuracyM ?? DEFAULT_ACCURACY_M,
           },
         }),
       });

@@ -1,4 +1,4 @@
-const SOCKET_IO_EVENT = /^42\d*(\[.*\])$/s;
+import { FRAME_PREFIXES, parseFrame } from '../../testing/socketIoFrames.js';
 
 /**
  * Records the relay events of the sockets that `page` opens from now on.
@@ -8,9 +8,9 @@ export function recordRelayEvents(page) {
   const events = [];
 
   function recordFrame({ payload }) {
-    const match = SOCKET_IO_EVENT.exec(payload);
-    if (match) {
-      events.push(JSON.parse(match[1]));
+    const { prefix, json } = parseFrame(payload);
+    if (prefix === FRAME_PREFIXES.event) {
+      events.push(JSON.parse(json));
     }
   }
 

@@ -29,7 +29,7 @@ describe('the offline banner', () => {
     expect([...offlineStates]).toEqual([false]);
   });
 
-  describe.each(['silent', 'down'])('after 90 s with the network %s', (mode) => {
+  describe.each(['stalled', 'down'])('after 90 s with the network %s', (mode) => {
     beforeEach(async () => {
       app.server.setNetworkMode(mode);
       await advanceTime(90 * SECOND_MS);
@@ -50,7 +50,7 @@ describe('the offline banner', () => {
 
   test('shows within 15 s of an unacknowledged publish', async () => {
     await app.startSharing();
-    app.server.setNetworkMode('silent');
+    app.server.setNetworkMode('stalled');
 
     app.emitFix();
     await advanceTime(15 * SECOND_MS);

@@ -16,11 +16,11 @@ export function createHandlers(model, userIdsByToken) {
     return token;
   }
 
-  function viewUser({ id, displayName, createdAt }) {
+  function toUserResponse({ id, displayName, createdAt }) {
     return { id, displayName, createdAt };
   }
 
-  function viewGroup(groupId, user) {
+  function toGroupResponse(groupId, user) {
     if (!model.getMember(groupId, user.id)) {
       throwApiError('not_found');
     }
@@ -32,18 +32,24 @@ export function createHandlers(model, userIdsByToken) {
     return [...model.groups.keys()].filter((groupId) => model.getMember(groupId, user.id));
   }
 
+  /** Without `sessionId`, any active session matches. */
+  function hasActiveSession(groupId, user, sessionId) {
+    const session = model.getActiveSession(groupId, user.id);
+    return Boolean(session) && (!sessionId || sessionId === session.id);
+  }
+
   /** Checks membership, then answers with the result of `change`, or else with the group. */
   function createGroupHandler(change) {
     return (request) => {
       const groupId = request.params?.groupId ?? request.body.groupId;
-      viewGroup(groupId, request.user);
-      return change(groupId, request) ?? viewGroup(groupId, request.user);
+      toGroupResponse(groupId, request.user);
+      return change(groupId, request) ?? toGroupResponse(groupId, request.user);
     };
   }
 
   const handlePublish = createGroupHandler((groupId, { user, body }) => {
     const { sessionId, ...position } = body;
-    if (model.getActiveSession(groupId, user.id)?.id !== sessionId) {
+    if (!hasActiveSession(groupId, user, sessionId)) {
       throwApiError('share_session_inactive');
     }
     model.sendPosition(groupId, user.id, position);
@@ -58,7 +64,7 @@ export function createHandlers(model, userIdsByToken) {
       const user =
         [...model.users.values()].find((candidate) => candidate.phoneNumber === phoneNumber) ??
         model.addUser({ phoneNumber });
-      return { token: issueToken(user), user: viewUser(user) };
+      return { token: issueToken(user), user: toUserResponse(user) };
     },
     'GET /catalog': ({ params: { query, limit = 20, offset = 0 } }) =>
       [...model.maps.values()]
@@ -74,22 +80,23 @@ export function createHandlers(model, userIdsByToken) {
   const userHandlers = {
     'POST /auth/refresh': ({ user }) => ({ token: issueToken(user) }),
     'POST /auth/sign-out': ({ token }) => userIdsByToken.delete(token),
-    'GET /me': ({ user }) => viewUser(user),
+    'GET /me': ({ user }) => toUserResponse(user),
     'PATCH /me': ({ user, body }) => {
       Object.assign(user, body);
       for (const groupId of body.displayName ? listGroupIds(user) : []) {
         model.getMember(groupId, user.id).displayName = body.displayName;
         model.updateGroup(groupId, {});
       }
-      return viewUser(user);
+      return toUserResponse(user);
     },
     'DELETE /me': ({ user }) => {
       listGroupIds(user).forEach((groupId) => model.removeMember(groupId, user.id, {}));
       model.users.delete(user.id);
     },
-    'GET /groups': ({ user }) => listGroupIds(user).map((groupId) => viewGroup(groupId, user)),
+    'GET /groups': ({ user }) =>
+      listGroupIds(user).map((groupId) => toGroupResponse(groupId, user)),
     'POST /groups': ({ user, body }) =>
-      viewGroup(model.addGroup({ name: body.name, members: [user] }).id, user),
+      toGroupResponse(model.addGroup({ name: body.name, members: [user] }).id, user),
     'POST /groups/join': ({ user, body }) => {
       const group =
         [...model.groups.values()].find(({ inviteCode }) => inviteCode === body.inviteCode) ??
@@ -97,7 +104,7 @@ export function createHandlers(model, userIdsByToken) {
       if (!model.getMember(group.id, user.id)) {
         model.addMember(group.id, user);
       }
-      return viewGroup(group.id, user);
+      return toGroupResponse(group.id, user);
     },
     'GET /groups/:groupId': createGroupHandler(() => {}),
     'PATCH /groups/:groupId': createGroupHandler((id, { body }) => model.updateGroup(id, body)),
@@ -119,7 +126,7 @@ export function createHandlers(model, userIdsByToken) {
       model.startShare(groupId, user.id, body.endsAt),
     ),
     'DELETE /groups/:groupId/share': createGroupHandler((groupId, { user, params }) => {
-      if (model.getActiveSession(groupId, user.id)?.id === params.sessionId) {
+      if (hasActiveSession(groupId, user, params.sessionId)) {
         model.stopShare(groupId, user.id);
       }
     }),

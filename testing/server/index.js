@@ -51,8 +51,10 @@ export function createTestServer() {
     }
     try {
       return { data: JSON.stringify(runHandler(name, request)) };
-    } catch ({ code = 'internal_error', message }) {
-      return { error: { code, message } };
+    } catch (error) {
+      // An error without a code is a defect of a handler, not a response.
+      if (!error.code) throw error;
+      return { error: { code: error.code, message: error.message } };
     }
   }
 
@@ -81,7 +83,7 @@ export function createTestServer() {
       holdsByName.set(name, new Promise((resolve) => (releaseResponse = resolve)));
       return releaseResponse;
     },
-    /** @param {'up' | 'down' | 'silent'} mode 'down' refuses connections; 'silent' drops traffic. */
+    /** @param {'up' | 'down' | 'stalled'} mode 'down' refuses connections; 'stalled' drops traffic. */
     setNetworkMode(mode) {
       networkMode = mode;
       if (mode === 'down') {

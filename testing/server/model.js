@@ -1,3 +1,5 @@
+import { createPhoneNumber } from '../phoneNumbers.js';
+
 const MEMBER_COLORS = ['#FFB84D', '#FF8FB8', '#7DB8FF', '#C9E265', '#FF8A6B', '#C4A3FF'];
 const INVITE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
@@ -54,7 +56,7 @@ export function createModel({ sendEvent, getTimeMs }) {
 
   function addUser({ displayName = null, phoneNumber } = {}) {
     const user = { id: createId('user'), displayName, createdAt: getTimestamp() };
-    user.phoneNumber = phoneNumber ?? `+447700900${String(lastId).padStart(3, '0')}`;
+    user.phoneNumber = phoneNumber ?? createPhoneNumber(lastId);
     users.set(user.id, user);
     return user;
   }

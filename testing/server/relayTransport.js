@@ -1,18 +1,7 @@
 import { WebSocket as WebSocketTransport } from 'engine.io-client';
+import { FRAME_PREFIXES, parseFrame } from '../socketIoFrames.js';
 
 const HANDSHAKE = { upgrades: [], pingInterval: 25_000, pingTimeout: 20_000, maxPayload: 1e6 };
-
-// Frame prefixes of https://socket.io/docs/v4/socket-io-protocol/
-const FRAMES = {
-  open: '0',
-  ping: '2',
-  connect: '40',
-  disconnect: '41',
-  event: '42',
-  ack: '43',
-  connectError: '44',
-};
-const CLIENT_FRAME = /^(?<prefix>4\d)(?<ackId>\d*)(?<json>.+)$/s;
 
 /** Speaks the Socket.IO protocol to the real socket.io-client over in-memory WebSockets. */
 export function createRelayTransport({ handleRequest, getNetworkMode }) {
@@ -24,7 +13,7 @@ export function createRelayTransport({ handleRequest, getNetworkMode }) {
     const sid = `socket-${attemptCount}`;
     const webSocket = { send: handleFrame, close: removeConnection };
     const connection = { token: null, sendFrame, closeConnection };
-    const pingTimer = setInterval(() => sendFrame(FRAMES.ping), HANDSHAKE.pingInterval);
+    const pingTimer = setInterval(() => sendFrame(FRAME_PREFIXES.ping), HANDSHAKE.pingInterval);
     connections.add(connection);
 
     async function sendFrame(prefix, payload) {
@@ -36,17 +25,20 @@ export function createRelayTransport({ handleRequest, getNetworkMode }) {
     }
 
     async function handleFrame(frame) {
-      const { prefix, ackId, json } =
-        (getNetworkMode() === 'up' && CLIENT_FRAME.exec(frame)?.groups) || {};
-      if (prefix === FRAMES.connect) {
+      if (getNetworkMode() !== 'up') return;
+      const { prefix, ackId, json } = parseFrame(frame);
+      if (prefix === FRAME_PREFIXES.connect) {
         const { token } = JSON.parse(json);
         const { error } = await handleRequest('connect', { token });
         connection.token = error ? null : token;
-        sendFrame(error ? FRAMES.connectError : FRAMES.connect, { sid, message: error?.code });
-      } else if (prefix === FRAMES.event) {
+        sendFrame(error ? FRAME_PREFIXES.connectError : FRAME_PREFIXES.connect, {
+          sid,
+          message: error?.code,
+        });
+      } else if (prefix === FRAME_PREFIXES.event) {
         const [eventName, body] = JSON.parse(json);
         const { error } = await handleRequest(eventName, { token: connection.token, body });
-        sendFrame(FRAMES.ack + ackId, [{ ok: !error, code: error?.code }]);
+        sendFrame(FRAME_PREFIXES.ack + ackId, [{ ok: !error, code: error?.code }]);
       }
     }
 
@@ -65,7 +57,7 @@ export function createRelayTransport({ handleRequest, getNetworkMode }) {
         webSocket.onerror();
       } else if (getNetworkMode() === 'up' && connections.has(connection)) {
         webSocket.onopen();
-        sendFrame(FRAMES.open, { ...HANDSHAKE, sid });
+        sendFrame(FRAME_PREFIXES.open, { ...HANDSHAKE, sid });
       }
     });
     return webSocket;
@@ -82,12 +74,13 @@ export function createRelayTransport({ handleRequest, getNetworkMode }) {
     sendEvent(isRecipientToken, eventName, payload) {
       for (const { token, sendFrame } of connections) {
         if (isRecipientToken(token)) {
-          sendFrame(FRAMES.event, [eventName, payload]);
+          sendFrame(FRAME_PREFIXES.event, [eventName, payload]);
         }
       }
     },
     closeConnections: () => connections.forEach(({ closeConnection }) => closeConnection()),
-    disconnectSockets: () => connections.forEach(({ sendFrame }) => sendFrame(FRAMES.disconnect)),
+    disconnectSockets: () =>
+      connections.forEach(({ sendFrame }) => sendFrame(FRAME_PREFIXES.disconnect)),
     getConnectionCount: () => connections.size,
     getConnectionAttemptCount: () => attemptCount,
   };

@@ -73,7 +73,7 @@ describe('signing in', () => {
   });
 
   test('a request times out after 15 s', async () => {
-    server.setNetworkMode('silent');
+    server.setNetworkMode('stalled');
     const handleError = jest.fn();
     services.auth.requestCode(PHONE_NUMBER).catch(handleError);
     await advanceTime(15 * SECOND_MS - 1);

@@ -212,7 +212,7 @@ describe('without a socket', () => {
 
   test('the background task returns within 15 s when traffic is dropped', async () => {
     await app.killApp();
-    app.server.setNetworkMode('silent');
+    app.server.setNetworkMode('stalled');
     const handleReturn = jest.fn();
 
     app.emitFix().then(handleReturn);

@@ -34,7 +34,7 @@ const ACTIONS = {
   },
   goOffline: (app) => app.setOnline(false),
   goOnline: (app) => app.setOnline(true),
-  dropTraffic: (app) => app.server.setNetworkMode('silent'),
+  dropTraffic: (app) => app.server.setNetworkMode('stalled'),
   loseStartResponse: (app) => app.server.holdNextResponse(START_ROUTE),
   loseStopResponse: (app) => app.server.holdNextResponse(STOP_ROUTE),
   failStart: (app) => app.server.failNextRequest(START_ROUTE, { code: 'internal_error' }),
