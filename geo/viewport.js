@@ -1,3 +1,4 @@
+import { getDistancePx } from './points.js';
 import { clampNumber, getRectCenter } from './rects.js';
 
 /**
@@ -126,6 +127,13 @@ export function getVisibleImageRect(viewport, { width, height }) {
   const topLeft = toImagePoint({ x: 0, y: 0 }, viewport);
   const bottomRight = toImagePoint({ x: width, y: height }, viewport);
   return { left: topLeft.x, top: topLeft.y, right: bottomRight.x, bottom: bottomRight.y };
+}
+
+/** How far the image moves, in points: the larger distance of those at two opposite corners. */
+export function getViewportShift(viewport, nextViewport, { width, height }) {
+  const getShift = (corner) =>
+    getDistancePx(corner, toScreenPoint(toImagePoint(corner, viewport), nextViewport));
+  return Math.max(getShift({ x: 0, y: 0 }), getShift({ x: width, y: height }));
 }
 
 /** The point of the image that is nearest to `point`. */

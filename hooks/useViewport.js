@@ -1,9 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore } from 'zustand';
+import { createSnapshotScheduler } from '../stores/viewportSnapshots.js';
 import { durations } from '../styles/motion.js';
-import { createDebouncer } from '../utils/debounce.js';
 
 /**
  * @typedef {import('../geo/viewport.js').Viewport} Viewport
@@ -14,27 +15,30 @@ import { createDebouncer } from '../utils/debounce.js';
  * @property {(viewport: Viewport) => void} animateViewport A worklet.
  */
 
-const SNAPSHOT_TIMING = { delayMs: 120, maxDelayMs: 1000 };
 const MOVE_TIMING = { duration: durations.recenter, easing: Easing.out(Easing.cubic) };
 
 function useSnapshotStore(liveViewport, initialViewport, positionFeed) {
   const [snapshotStore] = useState(() => createStore(() => initialViewport));
-  const debouncer = useMemo(
+  const { width, height } = useSafeAreaFrame();
+  const scheduler = useMemo(
     () =>
-      createDebouncer((viewport) => {
-        snapshotStore.setState(viewport);
-        positionFeed.resume();
-      }, SNAPSHOT_TIMING),
-    [snapshotStore, positionFeed],
+      createSnapshotScheduler(
+        (viewport) => {
+          snapshotStore.setState(viewport);
+          positionFeed.resume();
+        },
+        { width, height },
+      ),
+    [snapshotStore, positionFeed, width, height],
   );
-  useEffect(() => debouncer.flush, [debouncer]);
+  useEffect(() => scheduler.flush, [scheduler]);
 
   const handleMove = useCallback(
     (viewport) => {
       positionFeed.pause();
-      debouncer.pushValue(viewport);
+      scheduler.pushViewport(viewport);
     },
-    [debouncer, positionFeed],
+    [scheduler, positionFeed],
   );
   useAnimatedReaction(
     () => liveViewport.get(),

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { selectOwnFloorLevel } from './selectors.js';
+import { watchValue } from './watchValue.js';
 
 function readPositions(stores, { groupId, ownUserId, mapId }) {
   const friendPositions = stores.positions.getState().positionsByGroupId[groupId];
@@ -22,11 +23,13 @@ function readPositions(stores, { groupId, ownUserId, mapId }) {
  * @param {{ groupId: string, ownUserId: string, mapId: string | null }} ids
  */
 export function createPositionFeed(stores, ids) {
-  const store = createStore(() => readPositions(stores, ids));
+  const liveStore = createStore(() => readPositions(stores, ids));
+  const store = createStore(liveStore.getState);
   let isPaused = false;
 
   function updateStore() {
-    if (!isPaused) store.setState(readPositions(stores, ids));
+    liveStore.setState(readPositions(stores, ids));
+    if (!isPaused) store.setState(liveStore.getState());
   }
 
   return {
@@ -39,6 +42,9 @@ export function createPositionFeed(stores, ids) {
       updateStore();
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
+    /** Reports each new position of `userId`, also during a pause. Returns its unsubscriber. */
+    watchPosition: (userId, onPosition) =>
+      watchValue([liveStore], () => liveStore.getState().getPosition(userId), onPosition),
     pause() {
       isPaused = true;
     },

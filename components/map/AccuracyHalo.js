@@ -12,13 +12,14 @@ const LAYOUT_RADIUS = 48;
 const MAX_OUTLINED_RADIUS = 3 * LAYOUT_RADIUS;
 
 /** A circle of `position.accuracyM` around `point`, true to the map's scale at every zoom. */
-export function AccuracyHalo({ floor, position, point, color, controller }) {
+export function AccuracyHalo({ floorView, userId, position, point, color }) {
+  const { floor, controller } = floorView;
   const { liveViewport, snapshotStore } = controller;
   const radiusPx = position.accuracyM * getPixelsPerMeter(getFloorCalibration(floor), position);
   const borderWidth = useStore(snapshotStore, ({ scale }) =>
     radiusPx * scale > MAX_OUTLINED_RADIUS ? 0 : 1,
   );
-  const animatedPoint = useAnimatedPoint(point);
+  const animatedPoint = useAnimatedPoint(floorView, point, { userId });
   const haloStyle = useAnimatedStyle(() => {
     const viewport = liveViewport.get();
     const { x, y } = toScreenPoint(animatedPoint.get(), viewport);

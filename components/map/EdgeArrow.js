@@ -32,9 +32,10 @@ const SIDE_STYLES = {
 };
 
 /** Follows the viewport on the UI thread, and gives way as soon as the marker itself is in view. */
-function useArrowStyles({ region, controller }, { point, isOnMap }, side) {
-  const { liveViewport } = controller;
-  const animatedPoint = useAnimatedPoint(point);
+function useArrowStyles(floorView, { point, isOnMap, leaderId }, side) {
+  const { region } = floorView;
+  const { liveViewport } = floorView.controller;
+  const animatedPoint = useAnimatedPoint(floorView, point, { userId: leaderId });
   const pose = useDerivedValue(() => {
     const target = toScreenPoint(animatedPoint.get(), liveViewport.get());
     const { center } = placeEdgeArrow(target, region);

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { isMarkerInView } from '../../geo/edgeArrows.js';
+import { expandRect, isPointInRect } from '../../geo/rects.js';
 import { toScreenPoint } from '../../geo/viewport.js';
 import { useAnimatedPoint } from '../../hooks/useAnimatedPoint.js';
 import { mapColors } from '../../styles/markers.js';
@@ -16,19 +18,27 @@ export const HIDDEN_STYLE = { transform: [{ translateX: -10_000 }, { translateY:
  * A box of constant size whose centre stays on the image point `point`, on the UI thread.
  *
  * @param {object} props
+ * @param {string} [props.userId] The member whose position `point` is.
  * @param {import('../../geo/edgeArrows.js').ClearRegion | null} [props.visibleRegion] Given for a
  *   pin that is out of view: it stays hidden until it is inside that region, and does not glide.
  */
-export function MapPin({ point, liveViewport, visibleRegion = null, children }) {
-  const animatedPoint = useAnimatedPoint(point, visibleRegion === null);
+export function MapPin({ floorView, point, userId, visibleRegion = null, children }) {
+  const { liveViewport } = floorView.controller;
+  const { width, height } = useSafeAreaFrame();
+  const isAnimated = visibleRegion === null;
+  const animatedPoint = useAnimatedPoint(floorView, point, { userId, isAnimated });
   const positionStyle = useAnimatedStyle(() => {
     const screenPoint = toScreenPoint(animatedPoint.get(), liveViewport.get());
-    if (visibleRegion && !isMarkerInView(screenPoint, visibleRegion)) return HIDDEN_STYLE;
+    const screenRect = { left: 0, top: 0, right: width, bottom: height };
+    const isVisible = visibleRegion
+      ? isMarkerInView(screenPoint, visibleRegion)
+      : isPointInRect(screenPoint, expandRect(screenRect, PIN_WIDTH / 2, PIN_HEIGHT / 2));
+    if (!isVisible) return HIDDEN_STYLE;
     return { transform: [{ translateX: screenPoint.x }, { translateY: screenPoint.y }] };
   });
 
   return (
-    <Animated.View style={[styles.pin, positionStyle]}>
+    <Animated.View style={[styles.pin, positionStyle]} testID={userId && `pin-${userId}`}>
       <View style={styles.tipShadow} />
       {children}
     </Animated.View>

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { MapPin } from './MapPin.js';
 import { MarkerBody } from './MarkerBody.js';
 import { formatMarkerDescription, useMarkerContent } from './useMarkerContent.js';
@@ -26,13 +26,14 @@ export const Marker = memo(function Marker({
   onPress,
 }) {
   const content = useMarkerContent(floorView, itemIds);
-  const handlePress = () => onPress(itemIds);
+  const handlePress = useCallback(() => onPress(itemIds), [onPress, itemIds]);
   if (!content) return null;
 
   return (
     <MapPin
-      liveViewport={floorView.controller.liveViewport}
+      floorView={floorView}
       point={content.point}
+      userId={itemIds[0]}
       visibleRegion={hasEdgeArrow ? floorView.region : null}
     >
       <MarkerBody

@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { markerSizes } from '../../styles/markers.js';
 import { PRESSED_OPACITY } from '../../styles/motion.js';
@@ -14,7 +16,13 @@ const POINTER_LENGTH = headCenterOffset - headDiameter / 2;
  * @param {object} props Other props are passed to the `Pressable`.
  * @param {import('../../geo/markerLayout.js').LabelPlacement} props.labelPlacement
  */
-export function MarkerBody({ discs, members, meetingTitle, labelPlacement, ...pressableProps }) {
+export const MarkerBody = memo(function MarkerBody({
+  discs,
+  members,
+  meetingTitle,
+  labelPlacement,
+  ...pressableProps
+}) {
   const isLabelAbove = labelPlacement === 'above';
   return (
     <Pressable
@@ -48,7 +56,7 @@ export function MarkerBody({ discs, members, meetingTitle, labelPlacement, ...pr
       )}
     </Pressable>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   body: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },

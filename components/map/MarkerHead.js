@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -33,7 +34,13 @@ const MemberDisc = memo(function MemberDisc({ name, color, ringColor }) {
  * @param {number} [props.overflowCount] A badge for the members who have no disc.
  * @param {boolean} [props.hasPointer] Adds the pointer, which extends below this view.
  */
-export function MarkerHead({ discs, hasFlag, isStale, overflowCount = 0, hasPointer = false }) {
+export const MarkerHead = memo(function MarkerHead({
+  discs,
+  hasFlag,
+  isStale,
+  overflowCount = 0,
+  hasPointer = false,
+}) {
   const isFlagOnly = discs.length === 0;
   const memberRingColor = isStale ? colors.staleBorder : colors.background;
   const ringColor = isFlagOnly ? colors.primary : memberRingColor;
@@ -60,7 +67,7 @@ export function MarkerHead({ discs, hasFlag, isStale, overflowCount = 0, hasPoin
       )}
     </View>
   );
-}
+}, isDeepEqual);
 
 const styles = StyleSheet.create({
   head: {

@@ -14,10 +14,11 @@ import { MapPin } from './MapPin.js';
 const SENDING_STATUSES = ['active', 'foregroundOnly'];
 
 /** The props of an `AccuracyHalo` for `userId`, or null unless they are on this floor's image. */
-function useHaloProps({ scene, floor, controller }, userId) {
+function useHaloProps(floorView, userId) {
+  const { scene, floor } = floorView;
   const position = useMemberPositions(scene, (getPosition) => getPosition(userId));
   const placement = position && placeOnFloor(scene.venueMap, floor, position);
-  return placement?.isOnMap ? { floor, position, point: placement.point, controller } : null;
+  return placement?.isOnMap ? { floorView, userId, position, point: placement.point } : null;
 }
 
 function FriendHalo({ floorView, member }) {
@@ -37,7 +38,7 @@ function OwnPosition({ floorView }) {
   return (
     <>
       <AccuracyHalo color={isSending ? colors.sharingActive : colors.staleBorder} {...haloProps} />
-      <MapPin liveViewport={floorView.controller.liveViewport} point={haloProps.point}>
+      <MapPin floorView={floorView} point={haloProps.point} userId={ownUserId}>
         <View
           accessible
           accessibilityLabel={['Your position', areaLabel].filter(Boolean).join(', ')}

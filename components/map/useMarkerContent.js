@@ -73,6 +73,7 @@ export function useMarkerContent({ scene, floor }, itemIds) {
   return {
     ...placement,
     position,
+    leaderId: itemIds[0],
     isLedByMeetingPoint,
     isLedByUser: itemIds[0] === scene.ownUserId,
     otherItemCount: itemIds.length - 1,

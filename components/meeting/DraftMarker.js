@@ -28,7 +28,7 @@ export function DraftMarker({ floorView, location, label, onChangeTarget }) {
     <View aria-hidden style={styles.layer}>
       <MapPin
         key={`${location.point.x},${location.point.y}`}
-        liveViewport={controller.liveViewport}
+        floorView={floorView}
         point={location.point}
       >
         <View style={styles.ring} />

@@ -1,4 +1,5 @@
-const REST_FRAME_COUNT = 12;
+// Longer than the 200 ms after which the app lays out a view that is at rest.
+const REST_FRAME_COUNT = 20;
 
 /** Resolves to the screen rectangle of the whole floor, once it has stopped moving. */
 export function waitForMapRect(page) {

@@ -3,6 +3,7 @@ import { frameImage } from '../framing.js';
 import {
   getDoubleTapViewport,
   getViewportLimits,
+  getViewportShift,
   panViewport,
   toImagePoint,
   toScreenPoint,
@@ -128,4 +129,15 @@ test('a clear area without height keeps the minimum scale positive', () => {
   const { minScale } = getViewportLimits(FLOOR, { ...CLEAR_RECT, bottom: CLEAR_RECT.top });
 
   expect(minScale).toBeGreaterThan(0);
+});
+
+test.each([
+  ['a pan', { scale: 1, offsetX: 30, offsetY: 40 }, 50],
+  ['a zoom around the first corner', { scale: 2, offsetX: 0, offsetY: 0 }, 500],
+])('the shift of %s is the movement of the faster corner', (_name, viewport, expectedShift) => {
+  const startViewport = { scale: 1, offsetX: 0, offsetY: 0 };
+
+  expect(getViewportShift(startViewport, viewport, { width: 300, height: 400 })).toBe(
+    expectedShift,
+  );
 });

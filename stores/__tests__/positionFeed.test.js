@@ -51,3 +51,14 @@ test("the user's own fix has their floor on this map", () => {
 
   expect(getPosition('alex')).toEqual({ ...POSITION, floorLevel: 2 });
 });
+
+test('a watcher receives a position during a pause', () => {
+  const { feed, receivePosition } = startFeed();
+  const onPosition = jest.fn();
+  feed.watchPosition('maya', onPosition);
+
+  feed.pause();
+  receivePosition('ski');
+
+  expect(onPosition).toHaveBeenCalledWith(POSITION, null);
+});
