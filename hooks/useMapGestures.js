@@ -24,7 +24,7 @@ export function useMapGestures(controller, limits, { onMoveStart, onTap, onLongP
   const pendingViewport = useSharedValue(null);
 
   return useMemo(() => {
-    const { liveViewport, animateViewport } = controller;
+    const { liveViewport, animateViewport, handleTouchDown } = controller;
 
     const getViewport = () => {
       'worklet';
@@ -44,7 +44,10 @@ export function useMapGestures(controller, limits, { onMoveStart, onTap, onLongP
     const pan = Gesture.Pan()
       .withTestId('map-pan')
       .averageTouches(true)
-      .onBegin(() => cancelAnimation(liveViewport))
+      .onBegin(() => {
+        cancelAnimation(liveViewport);
+        scheduleOnRN(handleTouchDown);
+      })
       .onStart(() => scheduleOnRN(onMoveStart))
       .onChange((event) => {
         queueViewport(panViewport(getViewport(), { x: event.changeX, y: event.changeY }, limits));

@@ -13,6 +13,7 @@ import { durations } from '../styles/motion.js';
  * @property {import('react-native-reanimated').SharedValue<Viewport>} liveViewport
  * @property {import('zustand').StoreApi<Viewport>} snapshotStore
  * @property {(viewport: Viewport) => void} animateViewport A worklet.
+ * @property {() => void} handleTouchDown Postpones a pending snapshot.
  */
 
 const MOVE_TIMING = { duration: durations.recenter, easing: Easing.out(Easing.cubic) };
@@ -44,7 +45,7 @@ function useSnapshotStore(liveViewport, initialViewport, positionFeed) {
     () => liveViewport.get(),
     (viewport) => scheduleOnRN(handleMove, viewport),
   );
-  return snapshotStore;
+  return { snapshotStore, handleTouchDown: scheduler.handleTouchDown };
 }
 
 /**
@@ -57,13 +58,17 @@ function useSnapshotStore(liveViewport, initialViewport, positionFeed) {
  */
 export function useViewport(initialViewport, positionFeed) {
   const liveViewport = useSharedValue(initialViewport);
-  const snapshotStore = useSnapshotStore(liveViewport, initialViewport, positionFeed);
+  const { snapshotStore, handleTouchDown } = useSnapshotStore(
+    liveViewport,
+    initialViewport,
+    positionFeed,
+  );
 
   return useMemo(() => {
     const animateViewport = (viewport) => {
       'worklet';
       liveViewport.set(withTiming(viewport, MOVE_TIMING));
     };
-    return { liveViewport, snapshotStore, animateViewport };
-  }, [liveViewport, snapshotStore]);
+    return { liveViewport, snapshotStore, animateViewport, handleTouchDown };
+  }, [liveViewport, snapshotStore, handleTouchDown]);
 }

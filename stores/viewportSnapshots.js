@@ -1,11 +1,10 @@
 import { getViewportShift } from '../geo/viewport.js';
-import { createDebouncer } from '../utils/debounce.js';
 
-// `delayMs` is longer than the gap between two quick strokes, so no render delays the second.
-const REST_TIMING = { delayMs: 200, maxDelayMs: 5000 };
+const REST_DELAY_MS = 150;
 // The view moves slowly if it shifts by at most this many points in this interval.
 const SLOW_MAX_SHIFT = 100;
 const SLOW_INTERVAL_MS = 500;
+const MAX_DELAY_MS = 5000;
 
 /**
  * Chooses the viewports that React renders: the one at rest, and two a second while the view moves
@@ -15,26 +14,43 @@ const SLOW_INTERVAL_MS = 500;
  * @param {{ width: number, height: number }} screenSize
  */
 export function createSnapshotScheduler(onSnapshot, screenSize) {
-  const debouncer = createDebouncer(takeSnapshot, REST_TIMING);
+  let pendingViewport = null;
   let intervalStartViewport = null;
-  let intervalTimer = null;
+  let restTimer;
+  let intervalTimer;
+  let maxDelayTimer;
 
-  function takeSnapshot(viewport) {
+  /** Takes the snapshot that is pending, if any, at once. */
+  function flush() {
+    [restTimer, intervalTimer, maxDelayTimer].forEach((timer) => clearTimeout(timer));
+    const viewport = pendingViewport;
+    pendingViewport = null;
+    if (viewport) onSnapshot(viewport);
+  }
+
+  function restartInterval() {
+    intervalStartViewport = pendingViewport;
     clearTimeout(intervalTimer);
-    intervalStartViewport = null;
-    onSnapshot(viewport);
+    intervalTimer = setTimeout(flush, SLOW_INTERVAL_MS);
   }
 
   function pushViewport(viewport) {
-    debouncer.pushValue(viewport);
-    const isSlow =
-      intervalStartViewport &&
-      getViewportShift(intervalStartViewport, viewport, screenSize) <= SLOW_MAX_SHIFT;
-    if (isSlow) return;
-    intervalStartViewport = viewport;
-    clearTimeout(intervalTimer);
-    intervalTimer = setTimeout(debouncer.flush, SLOW_INTERVAL_MS);
+    const isFirst = pendingViewport === null;
+    pendingViewport = viewport;
+    clearTimeout(restTimer);
+    restTimer = setTimeout(flush, REST_DELAY_MS);
+    if (isFirst) maxDelayTimer = setTimeout(flush, MAX_DELAY_MS);
+    if (isFirst || getViewportShift(intervalStartViewport, viewport, screenSize) > SLOW_MAX_SHIFT) {
+      restartInterval();
+    }
   }
 
-  return { pushViewport, flush: debouncer.flush };
+  /** A new gesture takes longer than `REST_DELAY_MS` to activate, and a render would delay it. */
+  function handleTouchDown() {
+    if (pendingViewport === null) return;
+    clearTimeout(restTimer);
+    restartInterval();
+  }
+
+  return { pushViewport, handleTouchDown, flush };
 }

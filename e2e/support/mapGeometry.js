@@ -1,4 +1,4 @@
-// Longer than the 200 ms after which the app lays out a view that is at rest.
+// Longer than the 150 ms after which the app lays out a view that is at rest.
 const REST_FRAME_COUNT = 20;
 
 /** Resolves to the screen rectangle of the whole floor, once it has stopped moving. */
