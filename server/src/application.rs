@@ -23,13 +23,11 @@ use crate::{http, jobs};
 const LISTEN_BACKLOG: u32 = 4096;
 const LOCK_FILE_NAME: &str = "serve.lock";
 
-/// Builds the runtime of the relay and the jobs. Actix starts its own worker threads.
-///
-/// One worker is saturated by 15,000 members in groups of 50. Each further worker adds CPU time
-/// per position, because workers wake each other.
+/// Builds the runtime of the jobs and the relay's listener. Actix and the relay start their own
+/// worker threads.
 pub fn build_runtime() -> io::Result<Runtime> {
     Builder::new_multi_thread()
-        .worker_threads(2)
+        .worker_threads(1)
         .enable_all()
         .build()
 }
@@ -64,7 +62,7 @@ impl Application {
             http_address,
             relay_address,
             scheduler: jobs::start_scheduler(&state).await?,
-            relay: Relay::start(relay_listener, Arc::clone(&state)),
+            relay: Relay::start(relay_listener, Arc::clone(&state))?,
             http_server: http::start_server(http_listener.into_std()?, Arc::clone(&state))?,
             state,
             _lock_file: lock_file,

@@ -10,6 +10,8 @@ use std::task::{Context, Poll, ready};
 use tokio::io::{AsyncRead, AsyncWrite, ReadBuf};
 use tokio::net::TcpStream;
 
+use super::workers::ConnectionToken;
+
 const MAX_BYTES_READ_WHILE_BLOCKED: usize = 64 * 1024;
 
 /// A TCP stream whose reads fail if the client keeps sending while the writes to it are blocked.
@@ -17,14 +19,16 @@ pub struct BoundedStream {
     stream: TcpStream,
     is_write_blocked: bool,
     bytes_read_while_blocked: usize,
+    _token: ConnectionToken,
 }
 
 impl BoundedStream {
-    pub fn new(stream: TcpStream) -> Self {
+    pub fn new(stream: TcpStream, token: ConnectionToken) -> Self {
         Self {
             stream,
             is_write_blocked: false,
             bytes_read_while_blocked: 0,
+            _token: token,
         }
     }
 }

@@ -2,6 +2,7 @@
 
 use std::convert::Infallible;
 use std::io;
+use std::sync::Arc;
 use std::time::Duration;
 
 use hyper::body::{Body, Incoming};
@@ -10,15 +11,16 @@ use hyper::server::conn::http1;
 use hyper::service::{Service, service_fn};
 use hyper::{HeaderMap, Request, Response};
 use hyper_util::rt::{TokioIo, TokioTimer};
-use tokio::net::TcpListener;
+use tokio::net::{TcpListener, TcpStream};
 use tokio::time::sleep;
 
 use super::bounded_stream::BoundedStream;
+use super::workers::WorkerPool;
 
 const HEADER_READ_TIMEOUT: Duration = Duration::from_secs(10);
 const ACCEPT_RETRY_DELAY: Duration = Duration::from_millis(100);
 
-pub async fn accept_connections<S, B>(listener: TcpListener, service: S)
+pub async fn accept_connections<S, B>(listener: TcpListener, service: S, workers: Arc<WorkerPool>)
 where
     S: Service<Request<Incoming>, Response = Response<B>, Error = Infallible, Future: Send>,
     S: Clone + Send + 'static,
@@ -34,8 +36,14 @@ where
     loop {
         match accept_stream(&listener).await {
             Ok(stream) => {
-                let connection = builder.serve_connection(TokioIo::new(stream), service.clone());
-                tokio::spawn(connection.with_upgrades());
+                let (runtime, token) = workers.assign_connection();
+                let (builder, service) = (builder.clone(), service.clone());
+                runtime.spawn(async move {
+                    // Registers the stream with the worker's runtime.
+                    let stream = BoundedStream::new(TcpStream::from_std(stream)?, token);
+                    let connection = builder.serve_connection(TokioIo::new(stream), service);
+                    connection.with_upgrades().await.map_err(io::Error::other)
+                });
             }
             // The usual cause is the file descriptor limit, which passes when a socket closes.
             Err(error) => {
@@ -46,10 +54,10 @@ where
     }
 }
 
-async fn accept_stream(listener: &TcpListener) -> io::Result<BoundedStream> {
+async fn accept_stream(listener: &TcpListener) -> io::Result<std::net::TcpStream> {
     let (stream, _) = listener.accept().await?;
     stream.set_nodelay(true)?;
-    Ok(BoundedStream::new(stream))
+    stream.into_std()
 }
 
 /// Copies the URI and the one header that the upgrade reads, and drops the other headers.

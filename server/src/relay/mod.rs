@@ -1,9 +1,10 @@
-//! The Socket.IO relay. It runs on two async worker threads, so nothing in it may block.
+//! The Socket.IO relay. Thousands of sockets share each of its threads, so nothing in it may block.
 
 mod bounded_stream;
 mod connection;
 pub mod events;
 mod listener;
+mod workers;
 
 use std::sync::Arc;
 use std::time::Duration;
@@ -13,6 +14,7 @@ use tokio::net::TcpListener;
 use tokio::task::JoinHandle;
 use tokio::time::timeout;
 
+use self::workers::WorkerPool;
 use crate::state::AppState;
 
 const MAX_MESSAGE_BYTES: usize = 8 * 1024;
@@ -27,10 +29,12 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(5);
 pub struct Relay {
     io: SocketIo,
     accept_task: JoinHandle<()>,
+    /// Outlives `accept_task`, so that the sockets can close in order.
+    _workers: Arc<WorkerPool>,
 }
 
 impl Relay {
-    pub fn start(listener: TcpListener, state: Arc<AppState>) -> Self {
+    pub fn start(listener: TcpListener, state: Arc<AppState>) -> std::io::Result<Self> {
         let (service, io) = SocketIo::builder()
             .transports([TransportType::Websocket])
             .with_parser(ParserConfig::common().max_incoming_binaries(0))
@@ -41,10 +45,13 @@ impl Relay {
             .connect_timeout(HANDSHAKE_TIMEOUT)
             .build_svc();
         connection::register_namespace(&io, state);
-        Self {
+        let workers = Arc::new(WorkerPool::start()?);
+        let accepting = listener::accept_connections(listener, service, Arc::clone(&workers));
+        Ok(Self {
             io,
-            accept_task: tokio::spawn(listener::accept_connections(listener, service)),
-        }
+            accept_task: tokio::spawn(accepting),
+            _workers: workers,
+        })
     }
 
     /// Closes every transport. Clients treat that as a network failure, and reconnect.
