@@ -5,18 +5,19 @@
 
 use std::io;
 use std::sync::Arc;
-use std::thread::{self, available_parallelism};
+use std::thread;
 
 use tokio::runtime::{Builder, Handle};
 use tokio::sync::oneshot;
 
+const WORKER_COUNT: usize = 4;
 /// This many members, in groups of 50 and publishing every 10 s, use less than half of a core.
 const FULL_CONNECTION_COUNT: usize = 6000;
 
 /// Counts as one connection of a worker until it is dropped.
 pub type ConnectionToken = Arc<()>;
 
-/// One thread per core. Dropping the pool stops the threads and cancels their tasks.
+/// Dropping the pool stops the threads and cancels their tasks.
 pub struct WorkerPool {
     workers: Vec<Worker>,
 }
@@ -29,7 +30,7 @@ struct Worker {
 
 impl WorkerPool {
     pub fn start() -> io::Result<Self> {
-        let workers = (0..available_parallelism()?.get())
+        let workers = (0..WORKER_COUNT)
             .map(|_| Worker::start())
             .collect::<io::Result<_>>()?;
         Ok(Self { workers })
