@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -25,14 +26,19 @@ export const HIDDEN_STYLE = { transform: [{ translateX: -10_000 }, { translateY:
 export function MapPin({ floorView, point, userId, visibleRegion = null, children }) {
   const { liveViewport } = floorView.controller;
   const { width, height } = useSafeAreaFrame();
+  // A pin that is centred outside this rectangle has no part on the screen.
+  const drawableRect = useMemo(
+    () =>
+      expandRect({ left: 0, top: 0, right: width, bottom: height }, PIN_WIDTH / 2, PIN_HEIGHT / 2),
+    [width, height],
+  );
   const isAnimated = visibleRegion === null;
   const animatedPoint = useAnimatedPoint(floorView, point, { userId, isAnimated });
   const positionStyle = useAnimatedStyle(() => {
     const screenPoint = toScreenPoint(animatedPoint.get(), liveViewport.get());
-    const screenRect = { left: 0, top: 0, right: width, bottom: height };
     const isVisible = visibleRegion
       ? isMarkerInView(screenPoint, visibleRegion)
-      : isPointInRect(screenPoint, expandRect(screenRect, PIN_WIDTH / 2, PIN_HEIGHT / 2));
+      : isPointInRect(screenPoint, drawableRect);
     if (!isVisible) return HIDDEN_STYLE;
     return { transform: [{ translateX: screenPoint.x }, { translateY: screenPoint.y }] };
   });
