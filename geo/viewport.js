@@ -129,7 +129,7 @@ export function getVisibleImageRect(viewport, { width, height }) {
   return { left: topLeft.x, top: topLeft.y, right: bottomRight.x, bottom: bottomRight.y };
 }
 
-/** How far the image moves, in points: the larger distance of those at two opposite corners. */
+/** The larger of the image's displacements at two opposite corners of the screen, in points. */
 export function getViewportShift(viewport, nextViewport, { width, height }) {
   const getShift = (corner) =>
     getDistancePx(corner, toScreenPoint(toImagePoint(corner, viewport), nextViewport));

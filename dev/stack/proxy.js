@@ -18,8 +18,9 @@ function requireLoopbackClient(request, response, next) {
 }
 
 /**
- * A reverse proxy like production's: /socket.io goes to the relay, and the rest to the API. It also serves
- * `controlRouter` under /dev, to this computer only, and, if given, the files in `staticDirectory`.
+ * A reverse proxy: /socket.io goes to the relay, and the rest to the API. It also
+ * serves `controlRouter` under /dev to loopback clients and, if given, the files in
+ * `staticDirectory`.
  */
 export async function startProxy({ host, port, apiUrl, relayUrl, controlRouter, staticDirectory }) {
   // A pooled connection can be closed by the server just as a request is sent on it.

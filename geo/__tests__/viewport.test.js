@@ -133,11 +133,14 @@ test('a clear area without height keeps the minimum scale positive', () => {
 
 test.each([
   ['a pan', { scale: 1, offsetX: 30, offsetY: 40 }, 50],
-  ['a zoom around the first corner', { scale: 2, offsetX: 0, offsetY: 0 }, 500],
-])('the shift of %s is the movement of the faster corner', (_name, viewport, expectedShift) => {
-  const startViewport = { scale: 1, offsetX: 0, offsetY: 0 };
+  ['a zoom around the top left corner', { scale: 2, offsetX: 0, offsetY: 0 }, 500],
+])(
+  'the shift of %s is the larger displacement of two corners',
+  (_name, viewport, expectedShift) => {
+    const startViewport = { scale: 1, offsetX: 0, offsetY: 0 };
 
-  expect(getViewportShift(startViewport, viewport, { width: 300, height: 400 })).toBe(
-    expectedShift,
-  );
-});
+    expect(getViewportShift(startViewport, viewport, { width: 300, height: 400 })).toBe(
+      expectedShift,
+    );
+  },
+);

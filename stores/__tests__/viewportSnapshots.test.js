@@ -2,7 +2,7 @@ import { createSnapshotScheduler } from '../viewportSnapshots.js';
 
 const FRAME_DURATION_MS = 20;
 
-/** Pans at `pointsPerSecond` for `durationMs`, and returns the snapshots' `offsets` and the scheduler. */
+/** Pans at `pointsPerSecond` for `durationMs`, and returns the snapshots' `offsets`. */
 function panView({ pointsPerSecond, durationMs }) {
   jest.useFakeTimers();
   const offsets = [];

@@ -20,10 +20,14 @@ export function createHandlers(model, userIdsByToken) {
     return { id, displayName, createdAt };
   }
 
-  function toGroupResponse(groupId, user) {
+  function requireMember(groupId, user) {
     if (!model.getMember(groupId, user.id)) {
       throwApiError('not_found');
     }
+  }
+
+  function toGroupResponse(groupId, user) {
+    requireMember(groupId, user);
     const arrivalsOn = arrivalSettings.get(`${groupId}/${user.id}`) ?? true;
     return { ...model.groups.get(groupId), arrivalsOn };
   }
@@ -42,7 +46,7 @@ export function createHandlers(model, userIdsByToken) {
   function createGroupHandler(change) {
     return (request) => {
       const groupId = request.params?.groupId ?? request.body.groupId;
-      toGroupResponse(groupId, request.user);
+      requireMember(groupId, request.user);
       return change(groupId, request) ?? toGroupResponse(groupId, request.user);
     };
   }
